@@ -1,0 +1,20 @@
+import { bundledRates } from '../../src/data/rates/bundledRates';
+import type { Services } from '../../src/services/services';
+import { files, pdf, share } from './files';
+import { links } from './links';
+import { locale } from './locale';
+import { pickers } from './pickers';
+import { storage } from './storage';
+
+export const browserServices: Services = {
+  storage,
+  clock: { now: () => Date.now() },
+  locale,
+  files,
+  pdf,
+  share,
+  pickers,
+  links,
+  rates: bundledRates,
+  monitoring: { breadcrumb: (event) => console.debug('Breadcrumb:', event) },
+};

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Refusal } from '../domain/refusal';
+import { t } from '../i18n/text';
+import { EmptyState } from '../ui/notices';
+import { space } from '../ui/theme';
+
+export function CannotOpen({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const cause = error instanceof Refusal && error.reason === 'newerDatabase' ? 'newer' : 'unreadable';
+  return (
+    <ScrollView contentContainerStyle={styles.centred}>
+      <EmptyState
+        icon="database-alert-outline"
+        title={t(`backup.cannotOpen.${cause}.title`)}
+        message={t(`backup.cannotOpen.${cause}.message`)}
+        action={{ label: t('backup.cannotOpen.retry'), onPress: onRetry }}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: 'center', padding: space.xl } });

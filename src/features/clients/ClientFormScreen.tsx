@@ -1,0 +1,100 @@
+import { useMemo, type ReactNode } from 'react';
+import { addClient, updateClient, type ClientDetails } from '../../data/clients';
+import { readSettings } from '../../data/settings';
+import type { Reader } from '../../data/store/reader';
+import { useBooks, useLive } from '../../data/useLive';
+import { allCountries } from '../../domain/countries';
+import { clientDefaults } from '../../domain/records/client';
+import { t } from '../../i18n/text';
+import { Section } from '../../ui/Card';
+import { useDevice } from '../../ui/Device';
+import { FormScreen, MoreOptions } from '../../ui/form/FormScreen';
+import { PickerField } from '../../ui/form/pickedFields';
+import { TextField } from '../../ui/form/TextField';
+import { useEditForm } from '../../ui/form/useEditForm';
+import { CurrencyField } from '../currencies/CurrencyField';
+import { useAppNavigation, type RouteProps } from '../navigation';
+import { TaxFields } from './TaxFields';
+
+async function readDetails(reader: Reader, clientId?: string): Promise<ClientDetails | null> {
+  if (clientId) return reader.find('clients', clientId);
+  return { ...clientDefaults, name: '', defaultCurrency: (await readSettings(reader)).reportingCurrency };
+}
+
+export function ClientFormScreen({ route }: RouteProps<'ClientForm'>): ReactNode {
+  const details = useLive(readDetails, route.params.clientId);
+  return details && <ClientForm clientId={route.params.clientId} details={details} />;
+}
+
+function ClientForm({ clientId, details }: { clientId?: string; details: ClientDetails }): ReactNode {
+  const books = useBooks();
+  const navigation = useAppNavigation();
+  const { clock } = useDevice().services;
+  const initial = { ...details, taxes: details.defaultTaxes };
+  const form = useEditForm(initial);
+  const { control } = form;
+  const countries = useMemo(
+    () => [
+      { value: null, label: t('common.none') },
+      ...allCountries().map(({ code, name }) => ({ value: code, label: name })),
+    ],
+    [],
+  );
+
+  async function save({ taxes, ...values }: typeof initial): Promise<void> {
+    const saved = { ...values, defaultTaxes: taxes };
+    if (clientId) await updateClient(books, clientId, saved);
+    else await addClient(books, saved, clock.now());
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen title={clientId ? t('clients.edit') : t('clients.new')} form={form} onSave={save}>
+      <TextField
+        control={control}
+        name="name"
+        label={t('common.fields.name')}
+        required
+        autoFocus={!clientId}
+        autoCapitalize="words"
+      />
+      <TextField control={control} name="email" label={t('clients.fields.email')} inputMode="email" />
+      <CurrencyField control={control} name="defaultCurrency" label={t('common.fields.currency')} />
+      <MoreOptions
+        control={control}
+        fields={['company', 'phone', 'notes', 'address', 'taxId', 'taxes', 'taxNote']}
+      >
+        <TextField
+          control={control}
+          name="company"
+          label={t('clients.fields.company')}
+          autoCapitalize="words"
+        />
+        <TextField control={control} name="phone" label={t('clients.fields.phone')} inputMode="tel" />
+        <PickerField
+          control={control}
+          name="country"
+          label={t('clients.fields.country')}
+          options={countries}
+        />
+        <TextField control={control} name="notes" label={t('clients.fields.notes')} multiline />
+        <Section title={t('clients.onInvoices')} />
+        <TextField control={control} name="address" label={t('clients.fields.address')} multiline />
+        <TextField
+          control={control}
+          name="taxId"
+          label={t('clients.fields.taxId')}
+          autoCapitalize="characters"
+        />
+        <TaxFields control={control} />
+        <TextField
+          control={control}
+          name="taxNote"
+          label={t('clients.fields.taxNote')}
+          hint={t('clients.fields.taxNoteHint')}
+          multiline
+        />
+      </MoreOptions>
+    </FormScreen>
+  );
+}

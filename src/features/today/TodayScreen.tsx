@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { t } from '../../i18n/text';
+import { Screen } from '../../ui/Screen';
+
+export function TodayScreen(): ReactNode {
+  return <Screen kind="tab" title={t('common.tabs.Today')} />;
+}

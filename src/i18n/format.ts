@@ -1,0 +1,80 @@
+import { DateTime } from 'luxon';
+import { digitsOf } from '../domain/money/currencies';
+import { toPlainNumber, type Decimal, type Minor } from '../domain/money/exact';
+import type { DateRange, Instant, PlainDate } from '../domain/time/calendar';
+import type { DeviceLocale } from '../services/locale';
+
+const dateStyles = {
+  full: { day: 'numeric', month: 'short', year: 'numeric' },
+  dayAndMonth: { day: 'numeric', month: 'short' },
+  withWeekday: { weekday: 'long', day: 'numeric', month: 'long' },
+  weekday: { weekday: 'long' },
+  shortWeekday: { weekday: 'short' },
+  month: { month: 'long' },
+  shortMonth: { month: 'short' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+/** Figures and dates as the device's locale writes them. */
+export interface Format {
+  money(amount: Minor, currency: string): string;
+  /** Money without its currency's sign. */
+  amount(amount: Minor, currency: string): string;
+  /** An amount as a field holds it: plain digits that read back as the same amount. */
+  typedAmount(amount: Minor, currency: string): string;
+  count(value: number): string;
+  decimal(value: Decimal): string;
+  percent(value: Decimal | number): string;
+  date(date: PlainDate, style?: keyof typeof dateStyles): string;
+  dateRange(range: DateRange): string;
+  time(instant: Instant): string;
+}
+
+/** Formatters are slow to make, so each is made once, when first needed. */
+function remembering<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new Map<Key, Value>();
+  return (key) => {
+    const value = made.get(key) ?? make(key);
+    made.set(key, value);
+    return value;
+  };
+}
+
+export function formatFor({ tag, zone, uses24HourClock, decimalSeparator }: DeviceLocale): Format {
+  const withDigits = (digits: number, options?: Intl.NumberFormatOptions): Intl.NumberFormat =>
+    new Intl.NumberFormat(tag, { ...options, minimumFractionDigits: digits, maximumFractionDigits: digits });
+  const numbers = remembering((digits: number) => withDigits(digits));
+  const moneys = remembering((currency: string) =>
+    withDigits(digitsOf(currency), { style: 'currency', currency }),
+  );
+  const clock: Intl.DateTimeFormatOptions = uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+  const styles = { ...dateStyles, clock };
+  const dates = remembering(
+    (style: keyof typeof styles) => new Intl.DateTimeFormat(tag, { ...styles[style], timeZone: 'UTC' }),
+  );
+
+  // A double holds 15 digits exactly, so this division cannot change a printed digit.
+  const major = (amount: Minor, currency: string): number => amount / 10 ** digitsOf(currency) || 0;
+  const decimal: Format['decimal'] = (value) => value.replace('.', decimalSeparator);
+  const date: Format['date'] = (value, style = 'full') => dates(style).format(Date.parse(value));
+
+  return {
+    money: (amount, currency) => moneys(currency).format(major(amount, currency)),
+    amount: (amount, currency) => numbers(digitsOf(currency)).format(major(amount, currency)),
+    typedAmount: (amount, currency) => decimal(toPlainNumber(amount, digitsOf(currency))),
+    count: (value) => numbers(0).format(value),
+    decimal,
+    percent: (value) => `${decimal(String(value))}%`,
+    date,
+    dateRange({ first, last }) {
+      const sameYear = first.slice(0, 4) === last.slice(0, 4);
+      return first === last
+        ? date(last)
+        : `${date(first, sameYear ? 'dayAndMonth' : 'full')} – ${date(last)}`;
+    },
+    time: (instant) =>
+      dates('clock').format(instant + DateTime.fromMillis(instant, { zone }).offset * 60_000),
+  };
+}

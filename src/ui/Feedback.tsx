@@ -1,0 +1,120 @@
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Dialog, Portal, Snackbar } from 'react-native-paper';
+import { t } from '../i18n/text';
+import { Button, type Action } from './Button';
+import { Inline } from './layout';
+import { Text } from './Text';
+import { space, TOUCH_TARGET } from './theme';
+
+interface Question<Answer> {
+  title: string;
+  message: string;
+  answers: { value: Answer; label: string; danger?: boolean }[];
+  cancelLabel?: string;
+}
+
+interface Feedback {
+  /** A passing message, with an action such as Undo. It outlives the screen that showed it. */
+  notify(text: string, action?: Action): void;
+  /** Resolves with the chosen answer, or with null when cancelled. */
+  ask<const Answer>(question: Question<Answer>): Promise<Answer | null>;
+  confirm(question: Omit<Question<true>, 'answers'> & { label: string; danger?: boolean }): Promise<boolean>;
+}
+
+const FeedbackContext = createContext<Feedback | null>(null);
+
+export function useFeedback(): Feedback {
+  const feedback = useContext(FeedbackContext);
+  if (!feedback) throw new Error('There is no FeedbackProvider');
+  return feedback;
+}
+
+interface OpenQuestion {
+  title: string;
+  message: string;
+  cancel: Action;
+  answers: Action[];
+}
+
+export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
+  const [notice, setNotice] = useState<{ key: number; text: string; action?: Action } | null>(null);
+  const [question, setQuestion] = useState<OpenQuestion | null>(null);
+
+  const feedback = useMemo((): Feedback => {
+    function ask<Answer>({ answers, cancelLabel, ...words }: Question<Answer>): Promise<Answer | null> {
+      Keyboard.dismiss();
+      return new Promise((resolve) => {
+        const answering = (value: Answer | null) => (): void => {
+          setQuestion(null);
+          resolve(value);
+        };
+        setQuestion({
+          ...words,
+          cancel: { label: cancelLabel ?? t('common.cancel'), onPress: answering(null) },
+          answers: answers.map(({ value, ...look }) => ({ ...look, onPress: answering(value) })),
+        });
+      });
+    }
+    return {
+      ask,
+      notify: (text, action) => setNotice((last) => ({ key: (last?.key ?? 0) + 1, text, action })),
+      confirm: async ({ label, danger, ...words }) =>
+        (await ask({ ...words, answers: [{ value: true, label, danger }] })) ?? false,
+    };
+  }, []);
+
+  return (
+    <FeedbackContext value={feedback}>
+      {/* Sheets open in this host, so that they can ask and notify, and stay under what they show. */}
+      <Portal.Host>{children}</Portal.Host>
+      {question && <QuestionDialog {...question} />}
+      {notice && (
+        <Snackbar
+          key={notice.key}
+          visible
+          duration={notice.action || notice.text.length > 60 ? 8000 : 4000}
+          action={
+            notice.action && {
+              label: notice.action.label,
+              onPress: notice.action.onPress,
+              contentStyle: styles.undo,
+            }
+          }
+          onDismiss={() => setNotice((last) => (last === notice ? null : last))}
+          wrapperStyle={styles.aboveButtons}
+        >
+          {notice.text}
+        </Snackbar>
+      )}
+    </FeedbackContext>
+  );
+}
+
+function QuestionDialog({ title, message, cancel, answers }: OpenQuestion): ReactNode {
+  return (
+    <Dialog visible onDismiss={cancel.onPress} style={styles.dialog}>
+      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.question}>
+        <Text kind="title" role="heading">
+          {title}
+        </Text>
+        <Text tone="quiet">{message}</Text>
+        <Inline style={answers.length > 1 ? styles.stackedAnswers : styles.answers}>
+          {(answers.length > 1 ? [...answers, cancel] : [cancel, ...answers]).map((answer) => (
+            <Button key={answer.label} emphasis="low" {...answer} />
+          ))}
+        </Inline>
+      </ScrollView>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Clear of the tab bar and of the floating button above it.
+  aboveButtons: { bottom: 140 },
+  undo: { minHeight: TOUCH_TARGET },
+  dialog: { maxHeight: '90%', marginHorizontal: space.lg },
+  question: { paddingHorizontal: space.xl, paddingBottom: space.md, gap: space.md },
+  answers: { justifyContent: 'flex-end' },
+  stackedAnswers: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },
+});

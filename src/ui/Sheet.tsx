@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../i18n/text';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { space, useTheme } from './theme';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Fills the screen and leaves scrolling to its content, for a long list. */
+  tall?: boolean;
+  /** For `Row`s, which bring their own padding. */
+  rows?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A panel at the bottom of the screen, within reach of a thumb, open for as long as it is rendered.
+ * Its content is drawn at the app's root, so navigation hooks belong in the component that renders it.
+ */
+export function Sheet({ title, onClose, tall, rows, children }: Props): ReactNode {
+  const backgroundColor = useTheme().colors.surface;
+  const paddingBottom = useSafeAreaInsets().bottom + space.sm;
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.cancel')}
+        style={styles.backdrop}
+        contentContainerStyle={tall ? styles.tall : styles.short}
+      >
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.sheet, tall ? styles.tall : styles.short, { backgroundColor, paddingBottom }]}
+        >
+          <View style={styles.header}>
+            <Text kind="title" role="heading" style={styles.tall}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          {tall ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!rows && styles.padded}>
+              {children}
+            </ScrollView>
+          )}
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: space.xl },
+  tall: { flex: 1 },
+  short: { flexShrink: 1 },
+  sheet: { borderTopLeftRadius: space.xl, borderTopRightRadius: space.xl, overflow: 'hidden' },
+  header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
+  padded: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.md },
+});

@@ -1,0 +1,174 @@
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Keyboard, Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { t } from '../../i18n/text';
+import { IconButton } from '../Button';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { radius, space, useTheme } from '../theme';
+
+interface BoxProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  disabled?: boolean;
+}
+
+function Box({
+  hint,
+  error,
+  disabled,
+  focused,
+  children,
+}: Omit<BoxProps, 'label'> & { focused?: boolean; children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const restingBorder = disabled ? colors.outlineVariant : colors.outline;
+  const borderColor = error ? colors.error : focused ? colors.primary : restingBorder;
+  return (
+    <View>
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          { borderColor, outlineColor: borderColor },
+          !disabled && { backgroundColor: colors.surface },
+        ]}
+      >
+        {children}
+      </View>
+      {error || hint ? (
+        <Text
+          kind="caption"
+          tone={error ? 'error' : 'quiet'}
+          role={error ? 'alert' : undefined}
+          style={styles.below}
+        >
+          {error || hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface InputBoxProps extends BoxProps, TextInputProps {
+  /** A unit after the text, such as a currency. */
+  suffix?: string;
+  focusRef?: Ref<{ focus: () => void }>;
+}
+
+/** A box to type in. Its label stays in view and wraps, which Paper's floating one does not. */
+export function InputBox({
+  label,
+  hint,
+  error,
+  disabled,
+  suffix,
+  focusRef,
+  onBlur,
+  ...input
+}: InputBoxProps): ReactNode {
+  const { colors, fonts } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  const [focused, setFocused] = useState(false);
+  const focus = (): void => inputRef.current?.focus();
+  useImperativeHandle(focusRef, () => ({ focus }));
+  return (
+    <Box hint={hint} error={error} disabled={disabled} focused={focused}>
+      <Pressable accessible={false} tabIndex={-1} onPress={focus} style={styles.inside}>
+        <Text kind="caption" tone={error ? 'error' : 'quiet'} aria-hidden>
+          {label}
+        </Text>
+        <View style={styles.line}>
+          <TextInput
+            ref={inputRef}
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            readOnly={disabled}
+            placeholderTextColor={colors.onSurfaceVariant}
+            cursorColor={colors.primary}
+            onFocus={() => setFocused(true)}
+            onBlur={(event) => {
+              setFocused(false);
+              onBlur?.(event);
+            }}
+            style={[
+              styles.input,
+              input.multiline && styles.multiline,
+              fonts.bodyLarge,
+              { color: colors.onSurface },
+            ]}
+            {...input}
+          />
+          {suffix ? (
+            <Text kind="small" tone="quiet" style={styles.suffix}>
+              {suffix}
+            </Text>
+          ) : null}
+        </View>
+      </Pressable>
+    </Box>
+  );
+}
+
+interface PickBoxProps extends BoxProps {
+  /** What is picked now, if anything. */
+  text: string | undefined;
+  icon?: IconName;
+  onPress?: () => void;
+  onClear?: () => void;
+}
+
+/** A box that opens a picker. */
+export function PickBox({
+  label,
+  text = t('common.none'),
+  icon = 'menu-down',
+  onPress,
+  onClear,
+  ...box
+}: PickBoxProps): ReactNode {
+  return (
+    <Box {...box}>
+      <TouchableRipple
+        role="button"
+        aria-label={`${label}, ${text}`}
+        disabled={box.disabled}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress?.();
+        }}
+        style={styles.inside}
+      >
+        <View style={styles.line}>
+          <View style={styles.words}>
+            <Text kind="caption" tone={box.error ? 'error' : 'quiet'}>
+              {label}
+            </Text>
+            <Text>{text}</Text>
+          </View>
+          {!onClear && <Icon name={box.disabled ? 'lock-outline' : icon} size={20} />}
+        </View>
+      </TouchableRipple>
+      {onClear && <IconButton icon="close" label={t('common.clear', { label })} onPress={onClear} />}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.control },
+  focused: { outlineWidth: 1, outlineStyle: 'solid' },
+  inside: {
+    flex: 1,
+    minHeight: 56,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.control,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  words: { flex: 1 },
+  input: { flex: 1, minWidth: 0, minHeight: 24, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  multiline: { minHeight: 66, textAlignVertical: 'top' },
+  suffix: { flexShrink: 0 },
+  below: { paddingHorizontal: space.md, paddingTop: space.xs },
+});

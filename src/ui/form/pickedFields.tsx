@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { t } from '../../i18n/text';
+import type { Action } from '../Button';
+import { ChipChoice, Segments, type ChoiceProps } from '../choices';
+import { Stack } from '../layout';
+import { PickerSheet, type PickerOption } from '../PickerSheet';
+import { SwitchRow } from '../SwitchRow';
+import { Text } from '../Text';
+import { PickBox } from './boxes';
+import { useField, type FieldProps } from './useField';
+
+export interface PickedFieldProps<Values extends FieldValues, Value> extends FieldProps<Values, Value> {
+  /** Hears what the user picked, but not what the form sets. */
+  onEdit?: (value: Value) => void;
+}
+
+export function usePickedField<Values extends FieldValues, Value>(
+  props: PickedFieldProps<Values, Value>,
+): { value: Value; error: string | undefined; pick: (value: Value) => void } {
+  const { value, error, onChange } = useField<Values, Value>(props, (picked) =>
+    props.required && picked === null ? t('common.errors.choose') : undefined,
+  );
+  const pick = (picked: Value): void => {
+    onChange(picked);
+    props.onEdit?.(picked);
+  };
+  return { value, error, pick };
+}
+
+export function PickerField<Values extends FieldValues, Value>(
+  props: PickedFieldProps<Values, NoInfer<Value> | null> & {
+    options: readonly PickerOption<Value>[];
+    action?: Action;
+  },
+): ReactNode {
+  const { label, hint, disabled, options, action } = props;
+  const { value, error, pick } = usePickedField<Values, Value | null>(props);
+  const [open, setOpen] = useState(false);
+  const text = options.find((option) => option.value === value)?.label;
+  return (
+    <>
+      <PickBox
+        label={label}
+        text={text}
+        hint={hint}
+        error={error}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <PickerSheet<Value | null>
+          title={label}
+          options={options}
+          value={value}
+          action={action}
+          onPick={pick}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** All choices in view: up to three as segments, more as chips. */
+export function ChoiceField<Values extends FieldValues, Value>(
+  props: PickedFieldProps<Values, NoInfer<Value>> & Pick<ChoiceProps<Value>, 'options'>,
+): ReactNode {
+  const { label, hint, disabled, options } = props;
+  const { value, error, pick } = usePickedField<Values, Value>(props);
+  if (disabled) {
+    const text = options.find((option) => option.value === value)?.label;
+    return <PickBox disabled label={label} text={text} hint={hint} />;
+  }
+  const Choice = options.length > 3 ? ChipChoice : Segments;
+  return (
+    <Stack gap="xs">
+      <Choice label={label} options={options} value={value} onChange={pick} />
+      {error || hint ? (
+        <Text kind="caption" tone={error ? 'error' : 'quiet'}>
+          {error || hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+export function SwitchField<Values extends FieldValues>(props: PickedFieldProps<Values, boolean>): ReactNode {
+  const { value, pick } = usePickedField<Values, boolean>(props);
+  return <SwitchRow label={props.label} hint={props.hint} value={value} onChange={pick} />;
+}

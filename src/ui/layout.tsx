@@ -1,0 +1,38 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { space } from './theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+export function Stack({ gap = 'md', style, ...rest }: Props): ReactNode {
+  return <View style={[{ gap: space[gap] }, style]} {...rest} />;
+}
+
+/** Side by side, wrapping when there is no room. `spread` pushes the ends apart. */
+export function Inline({ gap = 'sm', spread, style, ...rest }: Props & { spread?: boolean }): ReactNode {
+  return (
+    <View style={[styles.inline, spread && styles.spread, { columnGap: space[gap] }, style]} {...rest} />
+  );
+}
+
+/** Equal columns, which stack on a narrow screen or with large text. */
+export function Columns({ children }: { children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.columns}>
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.column, { flexBasis: 132 * fontScale }]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  column: { flexGrow: 1, flexShrink: 1 },
+});
