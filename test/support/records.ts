@@ -101,7 +101,7 @@ export function anInvoice(fields: Partial<Invoice> = {}, document: Partial<Invoi
     preTax: 10_000,
     total: 10_000,
     slice: 0,
-    settledWhenDetached: 0,
+    detached: null,
     logoId: null,
     createdAt: made,
     draft: null,

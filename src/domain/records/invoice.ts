@@ -47,8 +47,8 @@ export const invoice = v.object({
   total: amount,
   /** How much of the project's fixed price it covers. */
   slice: amount,
-  /** What had been paid or written off when its project, and so its payments, were deleted. */
-  settledWhenDetached: amount,
+  /** How it stood on the day that its project, and so its payments, were deleted. */
+  detached: v.nullable(v.object({ on: date, paid: amount, writtenOff: amount })),
   logoId: v.nullable(idIn('logos')),
   createdAt: instant,
   /** What the builder held when a draft was saved. */
