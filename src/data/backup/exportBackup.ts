@@ -1,0 +1,36 @@
+import type { OnStep } from '../../domain/backup/format';
+import { dateAt } from '../../domain/time/calendar';
+import type { AppFile } from '../../services/files';
+import type { Services } from '../../services/services';
+import type { Books } from '../store/books';
+import { onBackedUpChange, reviseStanding } from './standing';
+import { writeBackup } from './writeBackup';
+
+/** Holds the latest backup only. It stays, because another app may read a shared file much later. */
+export const OUTBOX: AppFile = { folder: 'cache', path: 'backup' };
+
+/** Writes a backup from one consistent read and hands it over. `handOver` says whether it was saved. */
+export async function exportBackup(
+  books: Books,
+  { files, clock, locale, monitoring }: Pick<Services, 'files' | 'clock' | 'locale' | 'monitoring'>,
+  handOver: (file: AppFile) => Promise<boolean>,
+  onStep?: OnStep,
+): Promise<boolean> {
+  const savedAt = clock.now();
+  const name = `freelancer-tracker-${dateAt(savedAt, locale.current().zone)}.json`;
+  const file = { ...OUTBOX, path: `${OUTBOX.path}/${name}` };
+  let changedMeanwhile = false;
+  const stopListening = onBackedUpChange(books, () => (changedMeanwhile = true));
+  try {
+    await books.readConsistently(async (reader) => {
+      await files.remove(OUTBOX);
+      await writeBackup(reader, files, { file, savedAt }, onStep);
+    });
+    if (!(await handOver(file))) return false;
+    await reviseStanding(books, () => ({ savedAt, unsavedSince: changedMeanwhile ? savedAt : null }));
+    monitoring.breadcrumb('backup_saved');
+    return true;
+  } finally {
+    stopListening();
+  }
+}
