@@ -1,6 +1,7 @@
 import { bundledRates } from '../../src/data/rates/bundledRates';
 import type { Services } from '../../src/services/services';
 import { files, pdf, share } from './files';
+import { notifications, widget } from './homeScreen';
 import { links } from './links';
 import { locale } from './locale';
 import { pickers } from './pickers';
@@ -16,5 +17,10 @@ export const browserServices: Services = {
   pickers,
   links,
   rates: bundledRates,
-  monitoring: { breadcrumb: (event) => console.debug('Breadcrumb:', event) },
+  widget,
+  notifications,
+  monitoring: {
+    breadcrumb: (event) => console.debug('Breadcrumb:', event),
+    error: (error) => console.debug('Reported:', error),
+  },
 };

@@ -1,3 +1,5 @@
+import type { ScrubbedError } from '../domain/scrubbedError';
+
 /** A closed list with no payload, so that no name or amount can leave the device. */
 export type Breadcrumb =
   | 'timer_started'
@@ -14,4 +16,6 @@ export type Breadcrumb =
 /** No method throws or waits: the app works the same with monitoring off or out of reach. */
 export interface Monitoring {
   breadcrumb(event: Breadcrumb): void;
+  /** A fault that the app survived. */
+  error(error: ScrubbedError): void;
 }

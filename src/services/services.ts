@@ -3,11 +3,13 @@ import type { Files } from './files';
 import type { Links } from './links';
 import type { LocaleSource } from './locale';
 import type { Monitoring } from './monitoring';
+import type { Notifications } from './notifications';
 import type { PdfPrinter } from './pdf';
 import type { Pickers } from './pickers';
 import type { RateSource } from './rates';
 import type { Share } from './share';
 import type { Storage } from './storage';
+import type { Widget } from './widget';
 
 /** Everything that the app needs from the device. Each entry point builds one and hands it to `<App>`. */
 export interface Services {
@@ -20,5 +22,7 @@ export interface Services {
   pickers: Pickers;
   links: Links;
   rates: RateSource;
+  widget: Widget;
+  notifications: Notifications;
   monitoring: Monitoring;
 }

@@ -35,9 +35,18 @@ export function testServices(overrides: Partial<Services> = {}): Services {
       pickImage: jest.fn(async () => null),
       saveFile: jest.fn(async () => true),
     },
-    links: { open: jest.fn(async () => {}), initial: async () => null, subscribe: () => () => {} },
+    links: { open: jest.fn(async () => {}), subscribe: () => () => {} },
     rates: bundledRates,
-    monitoring: { breadcrumb: jest.fn() },
+    widget: { write: jest.fn(async () => {}) },
+    notifications: {
+      hasStopwatch: true,
+      permission: jest.fn(async () => 'granted'),
+      askPermission: jest.fn(async () => {}),
+      openSettings: jest.fn(async () => {}),
+      replaceAll: jest.fn(async () => {}),
+      alert: jest.fn(async () => {}),
+    },
+    monitoring: { breadcrumb: jest.fn(), error: jest.fn() },
     ...overrides,
   };
 }

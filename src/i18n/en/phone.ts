@@ -1,1 +1,31 @@
-export const phone = {} as const;
+export const phone = {
+  notification: {
+    running: 'Timer running',
+    stop: 'Stop',
+    reminder_one: 'This timer has run for {{count}} hour. Still working?',
+    reminder_other: 'This timer has run for {{count}} hours. Still working?',
+    stillRunning: 'The timer is still running',
+    forgotten: 'It has run for over 24 hours. Tap to set when it ended.',
+    failed: 'It could not be stopped from here. Tap to open the app.',
+    channels: { stopwatch: 'Running timers', reminder: 'Timer reminders' },
+  },
+  settings: {
+    stopwatch: 'Timer notifications',
+    stopwatchHint: 'See and stop timers without opening the app',
+    reminder: 'Long timer reminder',
+    after_one: 'After {{count}} hour',
+    after_other: 'After {{count}} hours',
+    off: 'Off',
+    refused: 'The phone is blocking this app’s notifications.',
+    allow: 'Open phone settings',
+    cannotOpen: 'The phone’s settings could not be opened.',
+  },
+  crashed: {
+    title: 'Something went wrong',
+    message: 'Everything you had saved is safe, and your timers are still running.',
+    back: 'Back to Today',
+    backUp: 'Back up now',
+    saved: 'Backup saved.',
+    failed: 'The backup could not be saved. Check that the phone has free space, then try again.',
+  },
+} as const;

@@ -1,0 +1,3 @@
+import type { Clock } from '../src/services/clock';
+
+export const clock: Clock = { now: () => Date.now() };
