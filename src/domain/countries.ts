@@ -1,16 +1,11 @@
-import { getCountryDataList } from 'countries-list';
+import { countries, type TCountryCode } from 'countries-list';
 
-export interface Country {
-  code: string;
-  name: string;
-}
-
-export function allCountries(): Country[] {
-  return getCountryDataList()
-    .map(({ iso2, name }) => ({ code: iso2, name }))
+export function allCountries(): { code: string; name: string }[] {
+  return Object.entries(countries)
+    .map(([code, { name }]) => ({ code, name }))
     .sort((a, b) => (a.name < b.name ? -1 : 1));
 }
 
 export function countryName(code: string | null): string {
-  return allCountries().find((country) => country.code === code)?.name ?? '';
+  return countries[code as TCountryCode]?.name ?? '';
 }

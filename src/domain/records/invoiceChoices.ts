@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { amount, date, line, name, percent, positiveDecimal, text } from './fields';
+import { amount, date, name, percent, positiveDecimal, text } from './fields';
 
 export const taxRate = v.object({ name, percent });
 export type TaxRate = v.InferOutput<typeof taxRate>;
@@ -26,7 +26,7 @@ export const invoiceChoices = v.object({
   from: v.nullable(date),
   to: v.nullable(date),
   /** The keys of the unbilled work that is not ticked. */
-  leftOut: v.array(line),
+  leftOut: v.array(text),
   /** The part of the fixed price to invoice, as a percentage of it or an amount. Null is all that is left. */
   slice: v.nullable(portion),
   freeLines: v.array(v.object({ label: name, quantity: positiveDecimal, unitPrice: amount })),

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { SEQ_TOKEN } from '../invoicing/numbering';
 import { business } from './business';
 import { count, currency, idIn, name, positive } from './fields';
 
@@ -9,7 +10,7 @@ export const settings = v.object({
   business,
   logoId: v.nullable(idIn('logos')),
   termsDays: count,
-  invoicePattern: v.pipe(name, v.regex(/\{seq(:\d)?\}/)),
+  invoicePattern: v.pipe(name, v.regex(SEQ_TOKEN)),
   nextSeq: positive,
   reportingCurrency: currency,
   /** Monday first. 0 is a day off. */

@@ -1,0 +1,2 @@
+/** Brings back what was just deleted. */
+export type Undo = () => Promise<unknown>;

@@ -1,0 +1,68 @@
+import { sumOf } from '../collections';
+import type { Minor } from '../money/exact';
+import type { Invoice } from '../records/invoice';
+import type { Allocation, Payment } from '../records/payment';
+import type { PlainDate } from '../time/calendar';
+
+export type Receivable = Pick<Invoice, 'id' | 'number' | 'preTax' | 'total'>;
+export type Share = Pick<Allocation, 'paymentId' | 'invoiceId' | 'amount'>;
+
+/** One project's issued invoices and payments, and which pays which. */
+export interface Ledger {
+  /** Billed, before refunds and write-offs. */
+  earned: Minor;
+  settledThrough: PlainDate | null;
+  /** Oldest first. */
+  invoices: Receivable[];
+  /** In the order they were recorded. */
+  payments: Payment[];
+  shares: Share[];
+}
+
+export function dueOn({ shares }: Ledger, invoice: Receivable): Minor {
+  return invoice.total - sumOf(shares, ({ invoiceId, amount }) => (invoiceId === invoice.id ? amount : 0));
+}
+
+export function allocatedOf({ shares }: Ledger, payment: Payment): Minor {
+  return sumOf(shares, ({ paymentId, amount }) => (paymentId === payment.id ? amount : 0));
+}
+
+export function refundsOf({ payments }: Ledger, paymentId: string): Payment[] {
+  return payments.filter(({ refundOf }) => refundOf === paymentId);
+}
+
+export type Purpose = 'work' | 'tip' | 'history' | 'writeOff';
+
+/** What the money was for. Only `work` settles anything. A refund has the purpose of what it returns. */
+export function purposeOf(ledger: Ledger, payment: Payment): Purpose {
+  const source = (payment.refundOf && ledger.payments.find(({ id }) => id === payment.refundOf)) || payment;
+  if (source.kind === 'tip' || source.kind === 'writeOff') return source.kind;
+  return source.receivedOn <= (ledger.settledThrough ?? '') && allocatedOf(ledger, source) === 0
+    ? 'history'
+    : 'work';
+}
+
+/** In the project's currency, and negative for a refund. */
+export function preTaxOf({ kind, settles, settlesTax }: Payment): Minor {
+  return kind === 'refund' ? settlesTax - (settles ?? 0) : (settles ?? 0) - settlesTax;
+}
+
+export function receivedFor(ledger: Ledger, purpose: Purpose): Minor {
+  return sumOf(ledger.payments, (payment) =>
+    purposeOf(ledger, payment) === purpose ? preTaxOf(payment) : 0,
+  );
+}
+
+/** Billed less paid. It is negative when the project is overpaid. */
+export function owedOn(ledger: Ledger): Minor {
+  return (
+    Math.max(0, ledger.earned - sumOf(ledger.payments, ({ credit }) => credit)) - receivedFor(ledger, 'work')
+  );
+}
+
+/** The part of a payment or write-off that no invoice has taken and no refund has returned. */
+export function unallocatedOf(ledger: Ledger, payment: Payment): Minor {
+  if (payment.kind === 'refund' || ['tip', 'history'].includes(purposeOf(ledger, payment))) return 0;
+  const refunded = sumOf(refundsOf(ledger, payment.id), ({ settles }) => settles ?? 0);
+  return Math.max(0, (payment.settles ?? 0) - allocatedOf(ledger, payment) - refunded);
+}

@@ -1,0 +1,142 @@
+import { sumOf } from '../collections';
+import type { Minor } from '../money/exact';
+import type { Payment } from '../records/payment';
+import { Refusal } from '../refusal';
+import { withDerivedParts } from './derivedParts';
+import {
+  allocatedOf,
+  dueOn,
+  owedOn,
+  refundsOf,
+  unallocatedOf,
+  type Ledger,
+  type Receivable,
+  type Share,
+} from './ledger';
+
+/** Pays the invoices in turn, each up to what is due on it. */
+function spread(ledger: Ledger, paymentId: string, money: Minor, invoices: readonly Receivable[]): Share[] {
+  const shares: Share[] = [];
+  let left = money;
+  for (const invoice of invoices) {
+    const amount = Math.min(left, dueOn(ledger, invoice));
+    if (amount > 0) shares.push({ paymentId, invoiceId: invoice.id, amount });
+    left -= amount;
+  }
+  return shares;
+}
+
+/** The invoice that a payment was recorded against. Its excess may have gone on to others. */
+export function invoicePaidBy({ shares }: Ledger, paymentId: string): string | null {
+  return shares.find((share) => share.paymentId === paymentId)?.invoiceId ?? null;
+}
+
+function sharesAfterSaving(ledger: Ledger, payment: Payment, invoiceId: string | null): Share[] {
+  const others = { ...ledger, shares: ledger.shares.filter(({ paymentId }) => paymentId !== payment.id) };
+  const chosen = ledger.invoices.find(({ id }) => id === invoiceId);
+  if (!chosen || payment.kind === 'tip' || payment.kind === 'refund') return others.shares;
+  const earlier = ledger.payments.find(({ id }) => id === payment.id);
+  if (earlier?.settles === payment.settles && invoicePaidBy(ledger, payment.id) === invoiceId)
+    return ledger.shares;
+  const inTurn = [chosen, ...ledger.invoices.filter((invoice) => invoice !== chosen)];
+  return [...others.shares, ...spread(others, payment.id, payment.settles ?? 0, inTurn)];
+}
+
+/** Adds a payment, or replaces the one with its id. It pays the given invoice, and then the next unpaid. */
+export function withPayment(ledger: Ledger, payment: Payment, invoiceId: string | null): Ledger {
+  const payments = [...ledger.payments.filter(({ id }) => id !== payment.id), payment].sort(
+    (a, b) => a.createdAt - b.createdAt,
+  );
+  const changed = { ...ledger, payments, shares: sharesAfterSaving(ledger, payment, invoiceId) };
+
+  const original = payments.find(
+    ({ id }) => id === (payment.kind === 'refund' ? payment.refundOf : payment.id),
+  );
+  if (!original) throw new Refusal('recordGone');
+  const refundable = original.kind === 'refund' || original.kind === 'writeOff' ? 0 : original.amount;
+  if (sumOf(refundsOf(changed, original.id), ({ amount }) => amount) > refundable)
+    throw new Refusal('refundTooLarge');
+  if (payment.commission > payment.amount) throw new Refusal('commissionTooLarge');
+
+  const after = withDerivedParts(changed, ledger);
+  const saved = after.payments.find(({ id }) => id === payment.id);
+  const grew = payment.amount > (ledger.payments.find(({ id }) => id === payment.id)?.amount ?? 0);
+  if (saved?.kind === 'writeOff' && grew && allocatedOf(after, saved) < saved.amount) {
+    if (saved.credit > owedOn(withoutPayment(ledger, saved.id))) throw new Refusal('writeOffTooLarge');
+  }
+  return after;
+}
+
+/** Its refunds go with it, and the invoices that it paid open again. */
+export function withoutPayment(ledger: Ledger, paymentId: string): Ledger {
+  const payments = ledger.payments.filter(({ id, refundOf }) => id !== paymentId && refundOf !== paymentId);
+  const shares = ledger.shares.filter((share) => share.paymentId !== paymentId);
+  return withDerivedParts({ ...ledger, payments, shares }, ledger);
+}
+
+/** Brings back a payment and its refunds as they were in an earlier ledger, as far as its invoices are still due. */
+export function withRestoredPayment(ledger: Ledger, earlier: Ledger, paymentId: string): Ledger {
+  const restored = earlier.payments.filter(({ id, refundOf }) => id === paymentId || refundOf === paymentId);
+  const refund = restored.find(({ id, kind }) => id === paymentId && kind === 'refund');
+  // Refuses a refund whose payment has since gone, or has been refunded again.
+  if (refund) withPayment(ledger, refund, null);
+  const shares = earlier.shares
+    .filter((share) => share.paymentId === paymentId)
+    .flatMap(({ invoiceId, amount }) =>
+      spread(
+        ledger,
+        paymentId,
+        amount,
+        ledger.invoices.filter(({ id }) => id === invoiceId),
+      ),
+    );
+  const payments = [...ledger.payments, ...restored].sort((a, b) => a.createdAt - b.createdAt);
+  const whole = { ...ledger, payments, shares: [...ledger.shares, ...shares] };
+  return withDerivedParts(whole, whole);
+}
+
+/** Puts money that has paid no invoice yet towards this one, oldest first. */
+export function withReceivedApplied(ledger: Ledger, invoiceId: string): Ledger {
+  const invoices = ledger.invoices.filter(({ id }) => id === invoiceId);
+  const applied = { ...ledger, shares: [...ledger.shares] };
+  for (const payment of ledger.payments) {
+    applied.shares.push(...spread(applied, payment.id, unallocatedOf(ledger, payment), invoices));
+  }
+  return withDerivedParts({ ...applied, shares: merged(applied.shares) }, ledger);
+}
+
+/** One share for each payment and invoice. */
+function merged(shares: readonly Share[]): Share[] {
+  const byPair = new Map<string, Share>();
+  for (const share of shares) {
+    const pair = `${share.paymentId} ${share.invoiceId}`;
+    byPair.set(pair, { ...share, amount: share.amount + (byPair.get(pair)?.amount ?? 0) });
+  }
+  return [...byPair.values()];
+}
+
+export function withInvoice(ledger: Ledger, invoice: Receivable, useReceived: boolean): Ledger {
+  const added = { ...ledger, invoices: [...ledger.invoices, invoice] };
+  return useReceived ? withReceivedApplied(added, invoice.id) : added;
+}
+
+/** Releases an invoice's payments. A write-off sheds that invoice's tax, which nobody owes any longer. */
+export function withoutInvoice(ledger: Ledger, invoiceId: string): Ledger {
+  const invoices = ledger.invoices.filter(({ id }) => id !== invoiceId);
+  const shares = ledger.shares.filter((share) => share.invoiceId !== invoiceId);
+  const released = withDerivedParts({ ...ledger, invoices, shares }, ledger);
+  const payments = released.payments.map((payment, index) => {
+    if (payment.kind !== 'writeOff') return payment;
+    const credit = Math.max(1, ledger.payments[index]?.credit ?? 0);
+    const amount = credit + payment.settlesTax;
+    return { ...payment, credit, amount, settles: amount };
+  });
+  return { ...released, payments };
+}
+
+/** How much more of the money already received would count as tax. Negative if less would. */
+export function taxShift(before: Ledger, after: Ledger): Minor {
+  const taxIn = ({ payments }: Ledger): Minor =>
+    sumOf(payments, ({ kind, settlesTax }) => (kind === 'writeOff' || kind === 'refund' ? 0 : settlesTax));
+  return taxIn(after) - taxIn(before);
+}
