@@ -1,6 +1,7 @@
-import type { Client } from '../domain/records/client';
+import { clientDefaults, type Client } from '../domain/records/client';
 import { Refusal } from '../domain/refusal';
 import type { Instant } from '../domain/time/calendar';
+import { readSettings } from './settings';
 import type { Books } from './store/books';
 import type { Reader } from './store/reader';
 import { newId } from './store/transaction';
@@ -27,4 +28,18 @@ export function deleteClient(books: Books, id: string): Promise<void> {
       throw new Refusal('clientHasProjects');
     transaction.remove('clients', id);
   });
+}
+
+/** A stored client or, with no id, a blank one in the currency of the last client added. */
+export async function readClientDetails(reader: Reader, clientId?: string): Promise<ClientDetails | null> {
+  if (clientId) return reader.find('clients', clientId);
+  const [[last], settings] = await Promise.all([
+    reader.list('clients', 'order by createdAt desc limit 1'),
+    readSettings(reader),
+  ]);
+  return {
+    ...clientDefaults,
+    name: '',
+    defaultCurrency: last?.defaultCurrency ?? settings.reportingCurrency,
+  };
 }

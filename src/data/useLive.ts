@@ -14,13 +14,12 @@ export function useBooks(): Books {
   return books;
 }
 
-/**
- * The result of a read, kept current. It is undefined until the first result, and keeps the last one
- * while the next loads. `read` is a function declared outside the component, and its arguments are plain data.
- */
-export function useLive<Args extends unknown[], Result>(
-  read: (reader: Reader, ...args: Args) => Promise<Result>,
-  ...args: Args
+type Read<Args extends unknown[], Result> = (reader: Reader, ...args: Args) => Promise<Result>;
+
+function useRead<Args extends unknown[], Result>(
+  read: Read<Args, Result>,
+  args: Args,
+  live: boolean,
 ): Result | undefined {
   const books = useBooks();
   const onView = useContext(OnViewContext);
@@ -35,8 +34,28 @@ export function useLive<Args extends unknown[], Result>(
       (error) => setOutcome({ error }),
     ),
   );
-  useEffect(() => (onView ? startWatching() : undefined), [books, onView, read, argsKey]);
+  const watching = onView && (live || !('result' in outcome));
+  useEffect(() => (watching ? startWatching() : undefined), [books, watching, read, argsKey]);
 
   if ('error' in outcome) throw outcome.error;
   return outcome.result;
+}
+
+/**
+ * The result of a read, kept current. It is undefined until the first result, and keeps the last one
+ * while the next loads. `read` is a function declared outside the component, and its arguments are plain data.
+ */
+export function useLive<Args extends unknown[], Result>(
+  read: Read<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useRead(read, args, true);
+}
+
+/** The first result of a read, for a form that starts from it and must outlive its record's deletion. */
+export function useFirst<Args extends unknown[], Result>(
+  read: Read<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useRead(read, args, false);
 }

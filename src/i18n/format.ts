@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import { digitsOf } from '../domain/money/currencies';
-import { toPlainNumber, type Decimal, type Minor } from '../domain/money/exact';
+import { toPlainNumber, type Decimal, type Minor, type Money } from '../domain/money/exact';
 import type { DateRange, Instant, PlainDate } from '../domain/time/calendar';
 import type { DeviceLocale } from '../services/locale';
 
@@ -10,6 +10,7 @@ const dateStyles = {
   withWeekday: { weekday: 'long', day: 'numeric', month: 'long' },
   weekday: { weekday: 'long' },
   shortWeekday: { weekday: 'short' },
+  weekdayAndDay: { weekday: 'short', day: 'numeric' },
   month: { month: 'long' },
   shortMonth: { month: 'short' },
   monthAndYear: { month: 'long', year: 'numeric' },
@@ -18,6 +19,8 @@ const dateStyles = {
 /** Figures and dates as the device's locale writes them. */
 export interface Format {
   money(amount: Minor, currency: string): string;
+  /** Amounts in several currencies, which are never added. */
+  moneys(amounts: readonly Money[], separator?: string): string;
   /** Money without its currency's sign. */
   amount(amount: Minor, currency: string): string;
   /** An amount as a field holds it: plain digits that read back as the same amount. */
@@ -27,6 +30,8 @@ export interface Format {
   percent(value: Decimal | number): string;
   date(date: PlainDate, style?: keyof typeof dateStyles): string;
   dateRange(range: DateRange): string;
+  /** 1 for Monday to 7 for Sunday. */
+  weekday(day: number): string;
   time(instant: Instant): string;
 }
 
@@ -44,7 +49,7 @@ export function formatFor({ tag, zone, uses24HourClock, decimalSeparator }: Devi
   const withDigits = (digits: number, options?: Intl.NumberFormatOptions): Intl.NumberFormat =>
     new Intl.NumberFormat(tag, { ...options, minimumFractionDigits: digits, maximumFractionDigits: digits });
   const numbers = remembering((digits: number) => withDigits(digits));
-  const moneys = remembering((currency: string) =>
+  const currencies = remembering((currency: string) =>
     withDigits(digitsOf(currency), { style: 'currency', currency }),
   );
   const clock: Intl.DateTimeFormatOptions = uses24HourClock
@@ -57,17 +62,22 @@ export function formatFor({ tag, zone, uses24HourClock, decimalSeparator }: Devi
 
   // A double holds 15 digits exactly, so this division cannot change a printed digit.
   const major = (amount: Minor, currency: string): number => amount / 10 ** digitsOf(currency) || 0;
+  const money: Format['money'] = (amount, currency) => currencies(currency).format(major(amount, currency));
   const decimal: Format['decimal'] = (value) => value.replace('.', decimalSeparator);
   const date: Format['date'] = (value, style = 'full') => dates(style).format(Date.parse(value));
 
   return {
-    money: (amount, currency) => moneys(currency).format(major(amount, currency)),
+    money,
+    moneys: (amounts, separator = ' + ') =>
+      amounts.map(({ amount, currency }) => money(amount, currency)).join(separator),
     amount: (amount, currency) => numbers(digitsOf(currency)).format(major(amount, currency)),
     typedAmount: (amount, currency) => decimal(toPlainNumber(amount, digitsOf(currency))),
     count: (value) => numbers(0).format(value),
     decimal,
     percent: (value) => `${decimal(String(value))}%`,
     date,
+    // 1 January 2024 was a Monday.
+    weekday: (day) => date(`2024-01-0${day}`, 'weekday'),
     dateRange({ first, last }) {
       const sameYear = first.slice(0, 4) === last.slice(0, 4);
       return first === last

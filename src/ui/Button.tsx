@@ -9,7 +9,7 @@ export interface Action {
   label: string;
   icon?: IconName;
   danger?: boolean;
-  onPress: () => void;
+  onPress: () => unknown;
 }
 
 type Emphasis = 'high' | 'medium' | 'low';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Inline } from './layout';
 import { Text, type Tone } from './Text';
-import { radius, useTheme } from './theme';
+import { radius, space, useTheme } from './theme';
 
 interface FigureProps {
   label: string;
@@ -42,6 +42,20 @@ export function Headline({ label, value, tone, minor }: FigureProps & { minor?: 
   );
 }
 
+/** A small card for one figure, to stand in `Columns`. */
+export function Tile({ caption, ...figure }: FigureProps & { caption: string }): ReactNode {
+  return (
+    <View style={[styles.tile, { backgroundColor: useTheme().colors.surface }]}>
+      <Headline minor {...figure} />
+      {caption ? (
+        <Text kind="caption" tone="quiet">
+          {caption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
 /** Draws a share whose figures stand in text beside it. `color` is a place in the palette. */
 export function Meter({
   part,
@@ -64,5 +78,6 @@ export function Meter({
 const styles = StyleSheet.create({
   amount: { marginLeft: 'auto' },
   headline: { maxWidth: '100%' },
+  tile: { flexGrow: 1, padding: space.lg, borderRadius: radius.card },
   bar: { height: 6, borderRadius: radius.round },
 });

@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { space } from './theme';
 
 interface Props extends ViewProps {
@@ -30,7 +30,19 @@ export function Columns({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** One line of filters under a screen's title. */
+export function SidewaysScroll({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.sideways}>
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  sideways: { paddingHorizontal: space.lg, gap: space.sm },
   inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   spread: { justifyContent: 'space-between' },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },

@@ -1,4 +1,3 @@
-import { chunksOf } from '../../domain/collections';
 import {
   composeInvoice,
   type Composition,
@@ -13,7 +12,6 @@ import { Refusal } from '../../domain/refusal';
 import { dateAt, daysBetween, type Instant } from '../../domain/time/calendar';
 import { prepareLedger } from '../billing/ledgers';
 import type { Books } from '../store/books';
-import { placeholders } from '../store/reader';
 import { newId, type Transaction } from '../store/transaction';
 import { readInvoiceSource } from './source';
 
@@ -27,8 +25,6 @@ export interface InvoiceOrder {
   zone: string;
 }
 
-const IDS_PER_STATEMENT = 900;
-
 function prepareLinks(
   transaction: Transaction,
   projectId: string,
@@ -36,9 +32,7 @@ function prepareLinks(
   { taken }: Composition,
 ): void {
   const entryIds = taken.flatMap((offer) => (offer.kind === 'time' ? offer.entries.map(({ id }) => id) : []));
-  for (const ids of chunksOf(entryIds, IDS_PER_STATEMENT)) {
-    transaction.updateAll('entries', { invoiceId }, `where id in (${placeholders(ids)})`, ids);
-  }
+  transaction.updateEach('entries', entryIds, { invoiceId });
   for (const offer of taken) {
     if (offer.kind === 'revision') transaction.update('revisions', offer.revisionId, { invoiceId });
     if (offer.kind === 'period')

@@ -1,6 +1,8 @@
 import { balanceOf, standingOf, type InvoiceBalance, type Standing } from '../../domain/invoicing/standing';
+import type { Ledger } from '../../domain/payments/ledger';
 import type { Invoice, InvoiceDocument } from '../../domain/records/invoice';
 import type { PlainDate } from '../../domain/time/calendar';
+import { readLedger } from '../billing/ledgers';
 import type { SqlValue } from '../store/columns';
 import type { Reader } from '../store/reader';
 
@@ -77,14 +79,26 @@ export function readUnpaidInvoices(reader: Reader, today: PlainDate): Promise<Li
   );
 }
 
+export interface OpenInvoice {
+  invoice: Invoice;
+  listed: ListedInvoice;
+  /** Null once its project is deleted. */
+  ledger: Ledger | null;
+}
+
 export async function readInvoice(
   reader: Reader,
   invoiceId: string,
   today: PlainDate,
-): Promise<{ invoice: Invoice; listed: ListedInvoice } | null> {
+): Promise<OpenInvoice | null> {
   const [invoice, [listed]] = await Promise.all([
     reader.find('invoices', invoiceId),
     readListed(reader, today, 'invoices.id = ?', [invoiceId]),
   ]);
-  return invoice && listed ? { invoice, listed } : null;
+  if (!invoice || !listed) return null;
+  return {
+    invoice,
+    listed,
+    ledger: invoice.projectId ? await readLedger(reader, invoice.projectId, today) : null,
+  };
 }

@@ -44,6 +44,16 @@ export class Transaction extends Reader {
     this.updateAll(table, changes, 'where id = ?', [id]);
   }
 
+  updateEach<Name extends Table>(
+    table: Name,
+    ids: readonly string[],
+    changes: Partial<RecordOf<Name>>,
+  ): void {
+    for (const chunk of chunksOf(ids, MAX_SQL_VALUES - columns[table].length)) {
+      this.updateAll(table, changes, `where id in (${placeholders(chunk)})`, chunk);
+    }
+  }
+
   updateAll<Name extends Table>(
     table: Name,
     changes: Partial<RecordOf<Name>>,

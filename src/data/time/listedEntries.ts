@@ -50,3 +50,12 @@ export function readProjectEntries(reader: Reader, projectId: string, limit: num
     [projectId, limit],
   );
 }
+
+/** A project's latest entries that say what was done. */
+export function readSessionNotes(reader: Reader, projectId: string, limit: number): Promise<ListedEntry[]> {
+  return readListedEntries(
+    reader,
+    `where entries.projectId = ? and endedAt is not null and note != '' order by startedAt desc limit ?`,
+    [projectId, limit],
+  );
+}

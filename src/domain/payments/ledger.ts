@@ -1,4 +1,5 @@
 import { sumOf } from '../collections';
+import type { InvoiceBalance } from '../invoicing/standing';
 import type { Minor } from '../money/exact';
 import type { Invoice } from '../records/invoice';
 import type { Allocation, Payment } from '../records/payment';
@@ -65,4 +66,18 @@ export function unallocatedOf(ledger: Ledger, payment: Payment): Minor {
   if (payment.kind === 'refund' || ['tip', 'history'].includes(purposeOf(ledger, payment))) return 0;
   const refunded = sumOf(refundsOf(ledger, payment.id), ({ settles }) => settles ?? 0);
   return Math.max(0, (payment.settles ?? 0) - allocatedOf(ledger, payment) - refunded);
+}
+
+/** Money and write-offs that could still go towards an invoice. */
+export function unallocatedIn(ledger: Ledger): Minor {
+  return sumOf(ledger.payments, (payment) => unallocatedOf(ledger, payment));
+}
+
+export function balanceOn(ledger: Ledger, invoice: Receivable): InvoiceBalance {
+  const writeOffs = new Set(ledger.payments.filter(({ kind }) => kind === 'writeOff').map(({ id }) => id));
+  const writtenOff = sumOf(ledger.shares, ({ invoiceId, paymentId, amount }) =>
+    invoiceId === invoice.id && writeOffs.has(paymentId) ? amount : 0,
+  );
+  const due = dueOn(ledger, invoice);
+  return { paid: invoice.total - due - writtenOff, writtenOff, due };
 }

@@ -1,6 +1,6 @@
 import { sumOf } from '../collections';
 import type { Minor } from '../money/exact';
-import type { Payment } from '../records/payment';
+import { isReceipt, type Payment } from '../records/payment';
 import { Refusal } from '../refusal';
 import { withDerivedParts } from './derivedParts';
 import {
@@ -53,7 +53,7 @@ export function withPayment(ledger: Ledger, payment: Payment, invoiceId: string 
     ({ id }) => id === (payment.kind === 'refund' ? payment.refundOf : payment.id),
   );
   if (!original) throw new Refusal('recordGone');
-  const refundable = original.kind === 'refund' || original.kind === 'writeOff' ? 0 : original.amount;
+  const refundable = isReceipt(original.kind) ? original.amount : 0;
   if (sumOf(refundsOf(changed, original.id), ({ amount }) => amount) > refundable)
     throw new Refusal('refundTooLarge');
   if (payment.commission > payment.amount) throw new Refusal('commissionTooLarge');
@@ -137,6 +137,6 @@ export function withoutInvoice(ledger: Ledger, invoiceId: string): Ledger {
 /** How much more of the money already received would count as tax. Negative if less would. */
 export function taxShift(before: Ledger, after: Ledger): Minor {
   const taxIn = ({ payments }: Ledger): Minor =>
-    sumOf(payments, ({ kind, settlesTax }) => (kind === 'writeOff' || kind === 'refund' ? 0 : settlesTax));
+    sumOf(payments, ({ kind, settlesTax }) => (isReceipt(kind) ? settlesTax : 0));
   return taxIn(after) - taxIn(before);
 }

@@ -1,5 +1,5 @@
 import { percentOf, type Minor } from '../money/exact';
-import type { Payment } from '../records/payment';
+import { isReceipt, type Payment } from '../records/payment';
 import type { Project } from '../records/project';
 import type { Instant } from '../time/calendar';
 import type { Ledger } from './ledger';
@@ -17,7 +17,7 @@ export interface PaymentDetails
   invoiceId: string | null;
 }
 
-export function paymentFrom(
+function beforeCommission(
   details: PaymentDetails,
   { id, now }: { id: string; now: Instant },
   project: Project,
@@ -26,7 +26,7 @@ export function paymentFrom(
   const { kind, amount, receivedOn, rateToReporting = null } = details;
   const earlier = ledger.payments.find((payment) => payment.id === id);
   const currency = (kind !== 'writeOff' && details.currency) || project.currency;
-  const payment: Payment = {
+  return {
     id,
     projectId: project.id,
     kind,
@@ -45,10 +45,33 @@ export function paymentFrom(
     // Tax is shared out in this order, so it must hold even when the clock is set back.
     createdAt: earlier?.createdAt ?? Math.max(now, (ledger.payments.at(-1)?.createdAt ?? 0) + 1),
   };
-  if (kind === 'refund' || kind === 'writeOff') return payment;
-  if (details.commission !== null) return { ...payment, commission: details.commission };
-  // A platform's percentage is of what was paid for the work, not of its tax.
+}
+
+/** The tax within a payment, and the project's percentage of the rest. */
+export function usualPartsOf(
+  details: PaymentDetails,
+  id: string,
+  project: Project,
+  ledger: Ledger,
+): Pick<Payment, 'tax' | 'commission'> {
+  const payment = beforeCommission(details, { id, now: 0 }, project, ledger);
+  // Its refunds change neither figure, and would refuse an amount that is still being typed.
+  const unrefunded = { ...ledger, payments: ledger.payments.filter(({ refundOf }) => refundOf !== id) };
   const tax =
-    withPayment(ledger, payment, details.invoiceId).payments.find((saved) => saved.id === id)?.tax ?? 0;
-  return { ...payment, commission: percentOf(amount - tax, project.commissionPct) };
+    withPayment(unrefunded, payment, details.invoiceId).payments.find((saved) => saved.id === id)?.tax ?? 0;
+  return { tax, commission: percentOf(payment.amount - tax, project.commissionPct) };
+}
+
+export function paymentFrom(
+  details: PaymentDetails,
+  identity: { id: string; now: Instant },
+  project: Project,
+  ledger: Ledger,
+): Payment {
+  const payment = beforeCommission(details, identity, project, ledger);
+  if (!isReceipt(payment.kind)) return payment;
+  return {
+    ...payment,
+    commission: details.commission ?? usualPartsOf(details, payment.id, project, ledger).commission,
+  };
 }

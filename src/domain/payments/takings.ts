@@ -1,7 +1,7 @@
 import { sumOf } from '../collections';
 import { scale, type Minor } from '../money/exact';
-import type { Payment } from '../records/payment';
-import { dueOn, owedOn, receivedFor, type Ledger, type Receivable } from './ledger';
+import { incomeOf } from '../money/income';
+import { dueOn, owedOn, purposeOf, receivedFor, type Ledger, type Receivable } from './ledger';
 
 /** What a project has brought in, in its own currency. */
 export interface Takings {
@@ -11,20 +11,28 @@ export interface Takings {
   commission: Minor;
   tax: Minor;
   net: Minor;
+  /** Net without `history`, whose hours are left out of net per hour too. */
+  netOfOwnWork: Minor;
 }
 
 export function takingsOf(ledgers: readonly Ledger[]): Takings {
-  const moved = ledgers.flatMap(({ payments }) => payments).filter(({ kind }) => kind !== 'writeOff');
-  const signedSum = (partOf: (payment: Payment) => Minor): Minor =>
-    sumOf(moved, (payment) => (payment.kind === 'refund' ? -partOf(payment) : partOf(payment)));
-  const commission = signedSum((payment) => scale(payment.commission, payment.settles ?? 0, payment.amount));
-  const tax = signedSum(({ settlesTax }) => settlesTax);
+  const incomes = ledgers.flatMap((ledger) =>
+    ledger.payments.map((payment) => {
+      const amount = payment.settles ?? 0;
+      const commission = scale(payment.commission, amount, payment.amount);
+      return {
+        purpose: purposeOf(ledger, payment),
+        ...incomeOf({ kind: payment.kind, amount, tax: payment.settlesTax, commission }),
+      };
+    }),
+  );
   return {
     tips: sumOf(ledgers, (ledger) => receivedFor(ledger, 'tip')),
     history: sumOf(ledgers, (ledger) => receivedFor(ledger, 'history')),
-    commission,
-    tax,
-    net: signedSum(({ settles }) => settles ?? 0) - tax - commission,
+    commission: sumOf(incomes, ({ commission }) => commission),
+    tax: sumOf(incomes, ({ tax }) => tax),
+    net: sumOf(incomes, ({ net }) => net),
+    netOfOwnWork: sumOf(incomes, ({ purpose, net }) => (purpose === 'history' ? 0 : net)),
   };
 }
 
@@ -38,4 +46,13 @@ export function remainderOf(ledger: Ledger): Minor {
   const due = sumOf(ledger.invoices, (invoice) => dueOn(ledger, invoice));
   const duePreTax = sumOf(ledger.invoices, (invoice) => preTaxDue(invoice, dueOn(ledger, invoice)));
   return due + Math.max(0, owedOn(ledger) - duePreTax);
+}
+
+/** The value of uninvoiced work that was paid for and then refunded, which an invoice should not ask for again. */
+export function refundedUninvoiced(ledger: Ledger): Minor {
+  const paysAnInvoice = new Set(ledger.shares.map(({ paymentId }) => paymentId));
+  const refunded = sumOf(ledger.payments, ({ refundOf, credit }) =>
+    refundOf && !paysAnInvoice.has(refundOf) ? credit : 0,
+  );
+  return Math.min(refunded, ledger.earned - sumOf(ledger.invoices, ({ preTax }) => preTax));
 }

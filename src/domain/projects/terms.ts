@@ -74,3 +74,8 @@ export function nextRevisionCharge(
 ): Minor {
   return revisionsSoFar < (includedRevisions ?? 0) ? 0 : (revisionCharge ?? 0);
 }
+
+/** Completing or archiving a project stops its timer. */
+export function endsWork(status: Project['status']): boolean {
+  return status === 'completed' || status === 'archived';
+}

@@ -37,3 +37,8 @@ export const allocation = v.object({
   amount: positive,
 });
 export type Allocation = v.InferOutput<typeof allocation>;
+
+/** Money that came in. */
+export function isReceipt(kind: Payment['kind']): boolean {
+  return kind !== 'refund' && kind !== 'writeOff';
+}

@@ -1,10 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
-import { addClient, updateClient, type ClientDetails } from '../../data/clients';
-import { readSettings } from '../../data/settings';
-import type { Reader } from '../../data/store/reader';
-import { useBooks, useLive } from '../../data/useLive';
+import { addClient, readClientDetails, updateClient, type ClientDetails } from '../../data/clients';
+import { useBooks, useFirst } from '../../data/useLive';
 import { allCountries } from '../../domain/countries';
-import { clientDefaults } from '../../domain/records/client';
 import { t } from '../../i18n/text';
 import { Section } from '../../ui/Card';
 import { useDevice } from '../../ui/Device';
@@ -16,13 +13,8 @@ import { CurrencyField } from '../currencies/CurrencyField';
 import { useAppNavigation, type RouteProps } from '../navigation';
 import { TaxFields } from './TaxFields';
 
-async function readDetails(reader: Reader, clientId?: string): Promise<ClientDetails | null> {
-  if (clientId) return reader.find('clients', clientId);
-  return { ...clientDefaults, name: '', defaultCurrency: (await readSettings(reader)).reportingCurrency };
-}
-
 export function ClientFormScreen({ route }: RouteProps<'ClientForm'>): ReactNode {
-  const details = useLive(readDetails, route.params.clientId);
+  const details = useFirst(readClientDetails, route.params.clientId);
   return details && <ClientForm clientId={route.params.clientId} details={details} />;
 }
 

@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
+import type { BilledProject } from '../../data/billing/billedProjects';
 import { readClients } from '../../data/clients';
+import { readProjectList } from '../../data/projects/projectList';
 import { useLive } from '../../data/useLive';
+import { groupBy } from '../../domain/collections';
+import { totalsByCurrency } from '../../domain/money/totals';
+import type { Client } from '../../domain/records/client';
 import { matchesSearch } from '../../domain/search';
 import { t } from '../../i18n/text';
 import { CardSlice } from '../../ui/Card';
+import { useDevice } from '../../ui/Device';
 import { EmptyState } from '../../ui/notices';
 import { dotted, Row } from '../../ui/Row';
 import { Screen, ScreenList } from '../../ui/Screen';
@@ -13,6 +19,10 @@ import { useAppNavigation } from '../navigation';
 export function ClientsScreen(): ReactNode {
   const navigation = useAppNavigation();
   const clients = useLive(readClients);
+  const projects = groupBy(
+    useLive(readProjectList, useDevice().today) ?? [],
+    ({ project }) => project.clientId,
+  );
   const search = useSearch();
   const add = {
     label: t('clients.add'),
@@ -46,14 +56,30 @@ export function ClientsScreen(): ReactNode {
         ListEmptyComponent={search.noMatches}
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === shown.length - 1}>
-            <Row
-              title={item.name}
-              subtitle={dotted(item.company, item.email)}
-              onPress={() => navigation.navigate('ClientForm', { clientId: item.id })}
-            />
+            <ClientRow client={item} projects={projects.get(item.id) ?? []} />
           </CardSlice>
         )}
       />
     </Screen>
+  );
+}
+
+function ClientRow({ client, projects }: { client: Client; projects: BilledProject[] }): ReactNode {
+  const navigation = useAppNavigation();
+  const { format } = useDevice();
+  const owed = totalsByCurrency(
+    projects.map(({ figures }) => figures),
+    ({ outstanding }) => outstanding,
+  );
+  return (
+    <Row
+      title={client.name}
+      subtitle={dotted(
+        client.company,
+        projects.length > 0 && t('clients.projects', { count: projects.length }),
+      )}
+      {...(owed.length > 0 && { value: format.moneys(owed, '\n'), caption: t('clients.outstanding') })}
+      onPress={() => navigation.navigate('Client', { clientId: client.id })}
+    />
   );
 }

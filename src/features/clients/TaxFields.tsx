@@ -49,7 +49,8 @@ export function TaxFields<Values extends FieldValues & { taxes: TaxRate[] }>(pro
         {props.children}
         <Chip
           icon="plus"
-          label={t('clients.taxes.add')}
+          label={t('clients.taxes.tax')}
+          spokenLabel={t('clients.taxes.add')}
           onPress={() => append({ name: '', percent: null })}
         />
       </Inline>

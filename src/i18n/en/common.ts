@@ -14,7 +14,7 @@ export const common = {
   noMatches: 'Nothing matches. Try fewer letters.',
   moreOptions: 'More options',
   moreActions: 'More actions',
-  loading: 'Loading',
+  showMore: 'Show more ({{count}})',
   failed:
     'That could not be saved, and nothing was changed. Check that the phone has free space, then try again.',
   discard: {

@@ -32,7 +32,6 @@ export const invoices = {
     saveDraft: 'Save as draft',
     deleteDraft: 'Delete draft',
     draftSaved: 'Draft saved',
-    issued: '{{number}} issued',
     sections: { price: 'Fixed price', time: 'Time', period: 'Retainer periods', revision: 'Revisions' },
     nothingUnbilled: 'There is no unbilled work on this project. You can still add lines of your own.',
     noTimeInRange: 'There is no unbilled time on these days.',
@@ -53,7 +52,7 @@ export const invoices = {
     timesheet: 'Add a timesheet page',
     slice: {
       label: 'Part of the price',
-      all: 'All that is left',
+      none: 'All that is left',
       percent: 'Percent of the price',
       amount: 'Amount to invoice',
     },
@@ -99,8 +98,7 @@ export const invoices = {
   list: {
     filter: 'Show',
     all: 'All',
-    owed: 'Due, tax included',
-    total: 'Total, tax included',
+    totals: { due: 'Due, tax included', paid: 'Paid, tax included', total: 'Total, tax included' },
     dueOn: 'Due {{date}}',
     left: '{{amount}} due',
     overdueBy_one: '{{count}} day overdue',
@@ -118,24 +116,19 @@ export const invoices = {
     markPaid: 'Mark paid',
     remind: 'Send a reminder',
     writeOff: 'Write off what is due',
-    openProject: 'Open project',
     detached: 'Its project was deleted. It is kept as a document, and counts in no balance.',
     unallocated: '{{amount}} was received with no invoice.',
     apply: 'Put it towards this one',
-    void: 'Void',
-    voidTitle: 'Void {{number}}?',
-    voidMessage:
-      'It stays on record with its number. Its work can be invoiced again, and its payments stay on the project.',
-    deleteTitle: 'Delete {{number}}?',
-    deleteMessage:
-      'It is removed for good. Its work can be invoiced again, and its payments stay on the project.',
-    deleteDocument: 'It is removed for good.',
+    void: { label: 'Void', title: 'Void {{number}}?', message: 'It stays on record with its number.' },
+    delete: { label: 'Delete', title: 'Delete {{number}}?', message: 'It is removed for good.' },
+    released: 'Its work can be invoiced again, and its payments stay on the project.',
   },
   reminder: {
     subject: 'Reminder about invoice {{number}}',
     due: 'Hello {{client}},\n\nA quick reminder that {{amount}} is due on {{date}} for invoice {{number}}.',
     overdue:
       'Hello {{client}},\n\nInvoice {{number}} was due on {{date}}, and {{amount}} is still open. Could you let me know when to expect it? If it is already on its way, please ignore this.',
+    failed: 'The reminder could not be shared. Try again.',
     signOff: 'Thank you,\n{{name}}',
   },
   card: {
@@ -144,6 +137,7 @@ export const invoices = {
     due_one: '{{count}} invoice due',
     due_other: '{{count}} invoices due',
     ready: 'Ready to invoice',
+    withTax: 'tax included',
     andMore: '{{name}} and {{count}} more',
   },
   numbering: {

@@ -1,31 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldPath, type FieldValues, get } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { t } from '../../i18n/text';
-import { Button } from '../Button';
+import { Button, IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Inline, Stack } from '../layout';
 import { Screen, type ScreenProps } from '../Screen';
 import { Text } from '../Text';
 import { radius, space, TOUCH_TARGET } from '../theme';
+import { useOfferUndo } from '../useAction';
 import type { EditForm } from './useEditForm';
 
-interface Props<Values extends FieldValues> extends Pick<
-  ScreenProps,
-  'title' | 'subtitle' | 'actions' | 'children'
-> {
+interface Props<Values extends FieldValues> extends Pick<ScreenProps, 'title' | 'subtitle' | 'children'> {
   form: EditForm<Values>;
   onSave: (values: Values) => unknown;
+  /** Offers to delete the record. `run` resolves with the function that brings it back. */
+  remove?: { label: string; doneText: string; run: () => Promise<() => Promise<unknown>> } | null;
 }
 
 export function FormScreen<Values extends FieldValues>({
   form,
   onSave,
+  remove,
   ...screen
 }: Props<Values>): ReactNode {
   const save = <Button grow label={t('common.save')} busy={form.busy} onPress={() => form.submit(onSave)} />;
-  return <Screen kind="form" footer={save} {...screen} />;
+  const navigation = useNavigation();
+  const offerUndo = useOfferUndo();
+  const removeButton = remove && (
+    <IconButton
+      icon="trash-can-outline"
+      label={remove.label}
+      onPress={() =>
+        form.run(async () => {
+          offerUndo(remove.doneText, await remove.run());
+          navigation.goBack();
+        })
+      }
+    />
+  );
+  return <Screen kind="form" actions={removeButton} footer={save} {...screen} />;
 }
 
 interface MoreOptionsProps<Values extends FieldValues> {

@@ -62,6 +62,7 @@ export function ParsedField<Values extends FieldValues, Value>(
   return (
     <InputBox
       inputMode="decimal"
+      selectTextOnFocus
       {...box}
       focusRef={focusRef}
       error={error ?? (shown.left ? shown.problem : undefined)}

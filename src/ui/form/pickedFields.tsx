@@ -19,7 +19,7 @@ export function usePickedField<Values extends FieldValues, Value>(
   props: PickedFieldProps<Values, Value>,
 ): { value: Value; error: string | undefined; pick: (value: Value) => void } {
   const { value, error, onChange } = useField<Values, Value>(props, (picked) =>
-    props.required && picked === null ? t('common.errors.choose') : undefined,
+    props.required && (picked === null || picked === '') ? t('common.errors.choose') : undefined,
   );
   const pick = (picked: Value): void => {
     onChange(picked);
@@ -62,9 +62,9 @@ export function PickerField<Values extends FieldValues, Value>(
   );
 }
 
-/** All choices in view: up to three as segments, more as chips. */
+/** All choices in view: as segments or, for many or long ones, as `chips`. */
 export function ChoiceField<Values extends FieldValues, Value>(
-  props: PickedFieldProps<Values, NoInfer<Value>> & Pick<ChoiceProps<Value>, 'options'>,
+  props: PickedFieldProps<Values, NoInfer<Value>> & Pick<ChoiceProps<Value>, 'options'> & { chips?: boolean },
 ): ReactNode {
   const { label, hint, disabled, options } = props;
   const { value, error, pick } = usePickedField<Values, Value>(props);
@@ -72,7 +72,7 @@ export function ChoiceField<Values extends FieldValues, Value>(
     const text = options.find((option) => option.value === value)?.label;
     return <PickBox disabled label={label} text={text} hint={hint} />;
   }
-  const Choice = options.length > 3 ? ChipChoice : Segments;
+  const Choice = props.chips ? ChipChoice : Segments;
   return (
     <Stack gap="xs">
       <Choice label={label} options={options} value={value} onChange={pick} />

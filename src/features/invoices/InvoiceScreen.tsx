@@ -1,0 +1,83 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { applyReceived } from '../../data/billing/payments';
+import { readInvoice, type OpenInvoice } from '../../data/invoices/list';
+import { useBooks, useLive } from '../../data/useLive';
+import { unallocatedIn } from '../../domain/payments/ledger';
+import { t } from '../../i18n/text';
+import { ActionMenu } from '../../ui/ActionMenu';
+import { Button } from '../../ui/Button';
+import { useDevice } from '../../ui/Device';
+import { Notice } from '../../ui/notices';
+import { Screen } from '../../ui/Screen';
+import { useAction } from '../../ui/useAction';
+import { InvoicePreview } from '../document/InvoicePreview';
+import { shareInvoice } from '../document/shareInvoice';
+import { Gone } from '../Gone';
+import { useAppNavigation, type RouteProps } from '../navigation';
+import { isOwed } from './invoiceFilters';
+import { standingText } from './InvoiceRow';
+import { useInvoiceActions } from './useInvoiceActions';
+
+export function InvoiceScreen({ route: { params } }: RouteProps<'Invoice'>): ReactNode {
+  const open = useLive(readInvoice, params.invoiceId, useDevice().today);
+  return open ? <OpenInvoiceScreen open={open} shareAtOnce={params.share} /> : open === null && <Gone />;
+}
+
+function OpenInvoiceScreen({ open, shareAtOnce }: { open: OpenInvoice; shareAtOnce?: boolean }): ReactNode {
+  const { invoice, listed, ledger } = open;
+  const { id: invoiceId, projectId } = invoice;
+  const books = useBooks();
+  const navigation = useAppNavigation();
+  const device = useDevice();
+  const { run, busy } = useAction();
+  const actions = useInvoiceActions(open);
+  const share = (): Promise<void> =>
+    run(() => shareInvoice(books, device.services, invoice, listed), t('invoices.detail.shareFailed'));
+
+  const onOpen = useEffectEvent(() => shareAtOnce && share());
+  useEffect(() => void onOpen(), []);
+
+  const owedOn = isOwed(listed) && projectId;
+  const unallocated = ledger ? unallocatedIn(ledger) : 0;
+  return (
+    <Screen
+      title={invoice.number}
+      subtitle={standingText(listed, device)}
+      actions={<ActionMenu title={invoice.number} actions={actions} />}
+      footer={
+        <>
+          <Button
+            grow
+            emphasis={owedOn ? 'medium' : 'high'}
+            icon="share-variant-outline"
+            label={t('invoices.detail.share')}
+            busy={busy}
+            onPress={share}
+          />
+          {owedOn ? (
+            <Button
+              grow
+              label={t('invoices.detail.markPaid')}
+              onPress={() => navigation.navigate('PaymentForm', { projectId: owedOn, invoiceId })}
+            />
+          ) : null}
+        </>
+      }
+    >
+      {!projectId && <Notice tone="primary" text={t('invoices.detail.detached')} />}
+      {owedOn && unallocated > 0 ? (
+        <Notice
+          tone="primary"
+          text={t('invoices.detail.unallocated', {
+            amount: device.format.money(unallocated, invoice.currency),
+          })}
+          action={{
+            label: t('invoices.detail.apply'),
+            onPress: () => run(() => applyReceived(books, owedOn, invoiceId, device.today)),
+          }}
+        />
+      ) : null}
+      <InvoicePreview invoice={invoice} balance={listed} />
+    </Screen>
+  );
+}

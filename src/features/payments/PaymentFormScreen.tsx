@@ -1,0 +1,162 @@
+import type { ReactNode } from 'react';
+import { readBilledProject } from '../../data/billing/billedProjects';
+import { readLedgerOf } from '../../data/billing/ledgers';
+import { deletePayment, savePayment } from '../../data/billing/payments';
+import { readSettings } from '../../data/settings';
+import type { Reader } from '../../data/store/reader';
+import { useBooks, useFirst } from '../../data/useLive';
+import { dueOn } from '../../domain/payments/ledger';
+import { withoutPayment } from '../../domain/payments/ledgerChanges';
+import { isReceipt, paymentKinds, type Payment } from '../../domain/records/payment';
+import type { PlainDate } from '../../domain/time/calendar';
+import { t } from '../../i18n/text';
+import { Button } from '../../ui/Button';
+import { useDevice } from '../../ui/Device';
+import { DateField } from '../../ui/form/dateFields';
+import { FormScreen } from '../../ui/form/FormScreen';
+import { DecimalField } from '../../ui/form/numberFields';
+import { ChoiceField, PickerField } from '../../ui/form/pickedFields';
+import { TextField } from '../../ui/form/TextField';
+import { useEditForm, useValues } from '../../ui/form/useEditForm';
+import { useAppNavigation, type RouteProps, type Routes } from '../navigation';
+import {
+  detailsOf,
+  firstValues,
+  refundedOf,
+  type PaymentContext,
+  type PaymentFieldsProps,
+  type PaymentValues,
+} from './paymentValues';
+import { ReceiptFields } from './ReceiptFields';
+import { RefundFields, WriteOffField } from './reversalFields';
+
+async function readContext(
+  reader: Reader,
+  { projectId, paymentId }: Routes['PaymentForm'],
+  today: PlainDate,
+): Promise<PaymentContext> {
+  const [billed, { reportingCurrency }] = await Promise.all([
+    readBilledProject(reader, projectId, today),
+    readSettings(reader),
+  ]);
+  const ledger = await readLedgerOf(reader, billed);
+  return {
+    project: billed.project,
+    ledger,
+    reportingCurrency,
+    stored: ledger.payments.find(({ id }) => id === paymentId),
+  };
+}
+
+export function PaymentFormScreen({ route: { params } }: RouteProps<'PaymentForm'>): ReactNode {
+  const context = useFirst(readContext, params, useDevice().today);
+  return context && <PaymentForm context={context} wanted={params} />;
+}
+
+/** Saved money that came in stays money that came in, and a refund needs something to refund. */
+function kindsFor({ stored, ledger }: PaymentContext): Payment['kind'][] {
+  if (stored) return isReceipt(stored.kind) ? paymentKinds.filter(isReceipt) : [stored.kind];
+  return paymentKinds.filter(
+    (kind) => kind !== 'refund' || ledger.payments.some((payment) => isReceipt(payment.kind)),
+  );
+}
+
+function PaymentForm({
+  context,
+  wanted,
+}: {
+  context: PaymentContext;
+  wanted: Routes['PaymentForm'];
+}): ReactNode {
+  const { project, stored } = context;
+  const books = useBooks();
+  const navigation = useAppNavigation();
+  const { today, services } = useDevice();
+  const form = useEditForm(firstValues(context, wanted, today));
+  const { control } = form;
+  const { kind, currency, rateCurrency } = useValues(form);
+  const refunded = stored ? refundedOf(context, stored.id) : 0;
+  const Amounts = kind === 'refund' ? RefundFields : kind === 'writeOff' ? WriteOffField : ReceiptFields;
+
+  async function save(values: PaymentValues): Promise<void> {
+    await savePayment(
+      books,
+      { ...detailsOf(values), projectId: project.id, id: stored?.id },
+      { now: services.clock.now(), today },
+    );
+    services.monitoring.breadcrumb('payment_recorded');
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={stored ? t('payments.edit') : t('payments.new')}
+      subtitle={project.name}
+      form={form}
+      onSave={save}
+      remove={
+        stored && {
+          label: t('payments.form.delete'),
+          doneText: refunded > 0 ? t('payments.form.deletedWithRefunds') : t('payments.form.deleted'),
+          run: () => deletePayment(books, stored, today),
+        }
+      }
+    >
+      <ChoiceField
+        chips
+        control={control}
+        name="kind"
+        label={t('payments.form.kind')}
+        options={kindsFor(context).map((value) => ({ value, label: t(`payments.kinds.${value}`) }))}
+        hint={
+          kind === 'tip' || kind === 'refund' || kind === 'writeOff'
+            ? t(`payments.form.kindHints.${kind}`)
+            : undefined
+        }
+      />
+      <Amounts form={form} {...context} />
+      {kind !== 'tip' && kind !== 'refund' && <InvoiceField form={form} {...context} />}
+      <DateField control={control} name="receivedOn" label={t('common.fields.date')} required />
+      {currency !== rateCurrency && kind !== 'writeOff' && (
+        <DecimalField
+          control={control}
+          name="rateToReporting"
+          label={t('payments.form.ownRate', { currency })}
+          hint={t('payments.form.ownRateHint')}
+          suffix={rateCurrency}
+          decimals={10}
+          aboveZero
+        />
+      )}
+      <TextField control={control} name="note" label={t('common.fields.note')} />
+      {stored && isReceipt(stored.kind) && refunded < stored.amount && (
+        <Button
+          emphasis="low"
+          icon="cash-refund"
+          label={t('payments.form.refund')}
+          onPress={() => navigation.replace('PaymentForm', { projectId: project.id, refundOf: stored.id })}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+function InvoiceField({ form, ledger, stored, project }: PaymentFieldsProps): ReactNode {
+  const { format } = useDevice();
+  const open = stored ? withoutPayment(ledger, stored.id) : ledger;
+  const unpaid = open.invoices.filter((invoice) => dueOn(open, invoice) > 0);
+  if (unpaid.length === 0) return null;
+  const options = unpaid.map((invoice) => ({
+    value: invoice.id,
+    label: invoice.number,
+    detail: t('invoices.list.left', { amount: format.money(dueOn(open, invoice), project.currency) }),
+  }));
+  return (
+    <PickerField
+      control={form.control}
+      name="invoiceId"
+      label={t('payments.form.invoice')}
+      options={[...options, { value: null, label: t('payments.form.noInvoice') }]}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { sumOf } from '../../domain/collections';
+import type { Minor } from '../../domain/money/exact';
+import { dueOn, refundsOf, type Ledger } from '../../domain/payments/ledger';
+import { invoicePaidBy } from '../../domain/payments/ledgerChanges';
+import type { PaymentDetails } from '../../domain/payments/paymentDetails';
+import { remainderOf } from '../../domain/payments/takings';
+import type { Payment } from '../../domain/records/payment';
+import type { Project } from '../../domain/records/project';
+import type { PlainDate } from '../../domain/time/calendar';
+import type { EditForm } from '../../ui/form/useEditForm';
+import type { Routes } from '../navigation';
+
+export interface PaymentValues extends Pick<
+  Payment,
+  'kind' | 'currency' | 'receivedOn' | 'settles' | 'refundOf' | 'rateToReporting' | 'note'
+> {
+  amount: Minor | null;
+  /** The amount less commission. */
+  receive: Minor | null;
+  invoiceId: string | null;
+  rateCurrency: string;
+}
+
+export interface PaymentContext {
+  project: Project;
+  ledger: Ledger;
+  reportingCurrency: string;
+  stored: Payment | undefined;
+}
+
+export interface PaymentFieldsProps extends PaymentContext {
+  form: EditForm<PaymentValues>;
+}
+
+/** What has been refunded of a payment, apart from the refund being edited. */
+export function refundedOf({ ledger, stored }: PaymentContext, paymentId: string): Minor {
+  return sumOf(refundsOf(ledger, paymentId), ({ id, amount }) => (id === stored?.id ? 0 : amount));
+}
+
+/** A new payment starts as the full amount of the oldest unpaid invoice, or else of all that is owed. */
+export function firstValues(
+  context: PaymentContext,
+  wanted: Routes['PaymentForm'],
+  today: PlainDate,
+): PaymentValues {
+  const { project, ledger, stored, reportingCurrency } = context;
+  if (stored) {
+    const { settles, amount } = stored;
+    return {
+      ...stored,
+      receive: amount - stored.commission,
+      invoiceId:
+        invoicePaidBy(ledger, stored.id) ?? (settles === null ? oldestUnpaid(ledger)?.id : null) ?? null,
+      rateCurrency: stored.rateCurrency ?? reportingCurrency,
+    };
+  }
+  const invoice = ledger.invoices.find(({ id }) => id === wanted.invoiceId) ?? oldestUnpaid(ledger);
+  const refunded = ledger.payments.find(({ id }) => id === wanted.refundOf);
+  const owed = invoice ? dueOn(ledger, invoice) : remainderOf(ledger);
+  return {
+    kind: refunded ? 'refund' : wanted.writeOff ? 'writeOff' : 'partial',
+    amount: (refunded ? refunded.amount - refundedOf(context, refunded.id) : owed) || null,
+    receive: null,
+    currency: (refunded ?? project).currency,
+    receivedOn: today,
+    settles: null,
+    invoiceId: invoice?.id ?? null,
+    refundOf: refunded?.id ?? null,
+    rateToReporting: null,
+    rateCurrency: reportingCurrency,
+    note: '',
+  };
+}
+
+function oldestUnpaid(ledger: Ledger): Ledger['invoices'][number] | undefined {
+  return ledger.invoices.find((invoice) => dueOn(ledger, invoice) > 0);
+}
+
+export function detailsOf({ amount, receive, ...values }: PaymentValues): PaymentDetails {
+  return {
+    ...values,
+    amount: amount ?? 0,
+    commission: receive === null ? null : (amount ?? 0) - receive,
+    rateToReporting: values.currency === values.rateCurrency ? null : values.rateToReporting,
+  };
+}

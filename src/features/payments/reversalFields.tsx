@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { owedOn } from '../../domain/payments/ledger';
+import { withoutPayment } from '../../domain/payments/ledgerChanges';
+import { remainderOf } from '../../domain/payments/takings';
+import { isReceipt } from '../../domain/records/payment';
+import { t } from '../../i18n/text';
+import { useDevice } from '../../ui/Device';
+import { AmountField } from '../../ui/form/numberFields';
+import { PickerField } from '../../ui/form/pickedFields';
+import { useSuggestion, useValues } from '../../ui/form/useEditForm';
+import { dotted } from '../../ui/Row';
+import { refundedOf, type PaymentFieldsProps } from './paymentValues';
+
+export function RefundFields({ form, ...context }: PaymentFieldsProps): ReactNode {
+  const { format } = useDevice();
+  const { refundOf, currency } = useValues(form);
+  const refundable = context.ledger.payments
+    .filter(({ kind }) => isReceipt(kind))
+    .map((payment) => ({ ...payment, left: payment.amount - refundedOf(context, payment.id) }))
+    .filter(({ left }) => left > 0)
+    .reverse();
+  const original = refundable.find(({ id }) => id === refundOf) ?? refundable[0];
+  const left = original?.left ?? 0;
+  useSuggestion(form, 'refundOf', original?.id);
+  useSuggestion(form, 'currency', original?.currency);
+
+  const options = refundable.map((payment) => ({
+    value: payment.id,
+    label: dotted(
+      t(`payments.kinds.${payment.kind}`),
+      format.money(payment.amount, payment.currency),
+      format.date(payment.receivedOn),
+    ),
+  }));
+  return (
+    <>
+      <PickerField
+        control={form.control}
+        name="refundOf"
+        label={t('payments.form.refundOf')}
+        options={options}
+        required
+      />
+      <AmountField
+        control={form.control}
+        name="amount"
+        label={t('payments.form.refunded')}
+        currency={currency}
+        required
+        aboveZero
+        check={(amount) =>
+          (amount ?? 0) > left
+            ? t('payments.form.refundTooLarge', { amount: format.money(left, currency) })
+            : undefined
+        }
+      />
+    </>
+  );
+}
+
+export function WriteOffField({ form, project, ledger, stored }: PaymentFieldsProps): ReactNode {
+  const { format } = useDevice();
+  const { invoiceId, currency } = useValues(form);
+  const open = stored ? withoutPayment(ledger, stored.id) : ledger;
+  const most = Math.max(invoiceId ? remainderOf(open) : owedOn(open), stored?.amount ?? 0);
+  useSuggestion(form, 'currency', project.currency);
+  return (
+    <AmountField
+      control={form.control}
+      name="amount"
+      label={t('payments.form.writtenOff')}
+      currency={currency}
+      required
+      aboveZero
+      check={(amount) =>
+        (amount ?? 0) > most
+          ? t('payments.form.writeOffTooLarge', { amount: format.money(most, currency) })
+          : undefined
+      }
+    />
+  );
+}
