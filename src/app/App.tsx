@@ -6,6 +6,7 @@ import type { Services } from '../services/services';
 import { DeviceProvider } from '../ui/Device';
 import { Icon, type IconName } from '../ui/Icon';
 import { darkTheme, lightTheme } from '../ui/theme';
+import { ErrorBoundary } from './ErrorBoundary';
 import { Startup } from './Startup';
 
 const paperSettings: ProviderProps['settings'] = {
@@ -21,16 +22,19 @@ const firstMetrics = initialWindowMetrics ?? {
 export function App({ services }: { services: Services }): ReactNode {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   return (
-    <SafeAreaProvider initialMetrics={firstMetrics}>
+    // Android draws edge to edge, so it no longer makes room for the keyboard either.
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      {/* Android draws edge to edge, so it no longer makes room for the keyboard either. */}
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: theme.colors.background }}>
+      {/* Measured above the keyboard, so that no room is kept for a home bar that it covers. */}
+      <SafeAreaProvider initialMetrics={firstMetrics}>
         <PaperProvider theme={theme} settings={paperSettings}>
-          <DeviceProvider services={services}>
-            <Startup />
-          </DeviceProvider>
+          <ErrorBoundary services={services}>
+            <DeviceProvider services={services}>
+              <Startup />
+            </DeviceProvider>
+          </ErrorBoundary>
         </PaperProvider>
-      </KeyboardAvoidingView>
-    </SafeAreaProvider>
+      </SafeAreaProvider>
+    </KeyboardAvoidingView>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { readSettings } from '../data/settings';
 import type { Books } from '../data/store/books';
 import { BooksContext, useLive } from '../data/useLive';
+import { ScrubbedError } from '../domain/scrubbedError';
 import { FirstWeekdayContext } from '../ui/DatePicker';
 import { useDevice } from '../ui/Device';
 import { FeedbackProvider } from '../ui/Feedback';
@@ -9,6 +10,7 @@ import { booksFor } from './booksFor';
 import { CannotOpen } from './CannotOpen';
 import { Navigator } from './Navigator';
 import { useAutomaticCopies } from './useAutomaticCopies';
+import { useGlance } from './useGlance';
 import { useReferenceRates } from './useReferenceRates';
 
 type Opening = { books: Books } | { error: unknown } | null;
@@ -21,7 +23,10 @@ export function Startup(): ReactNode {
     if (opening) return;
     booksFor(services).then(
       (books) => setOpening({ books }),
-      (error: unknown) => setOpening({ error }),
+      (error: unknown) => {
+        services.monitoring.error(new ScrubbedError(error));
+        setOpening({ error });
+      },
     );
   }, [services, opening]);
 
@@ -40,6 +45,7 @@ function OpenApp(): ReactNode {
   const settings = useLive(readSettings);
   useReferenceRates();
   useAutomaticCopies();
+  useGlance();
   return (
     <FirstWeekdayContext value={settings?.firstWeekday ?? 1}>
       <Navigator />

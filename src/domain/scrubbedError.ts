@@ -5,14 +5,14 @@ const stackFrame = /^ {4}at [\w$.<>?]+ \((address at )?\S+\.(bundle|jsbundle|[jt
 
 /** Where something went wrong, without the text, which can quote a name or an amount. */
 export class ScrubbedError extends Error {
-  readonly frames: readonly string[];
-
   constructor(thrown: unknown) {
     super('Text withheld');
-    const { name = '', message = '', stack = '' } = thrown instanceof Error ? thrown : {};
+    const { name = '', message, stack } = thrown instanceof Error ? thrown : {};
     this.name = builtInKinds.includes(name) ? name : 'Error';
     // A stack begins with the message, whose own lines could look like frames.
-    this.frames = stack.split('\n').filter((line) => stackFrame.test(line) && !message.includes(line));
-    this.stack = [`${this.name}: ${this.message}`, ...this.frames].join('\n');
+    const frames = String(stack)
+      .split('\n')
+      .filter((line) => stackFrame.test(line) && !String(message).includes(line));
+    this.stack = [`${this.name}: ${this.message}`, ...frames].join('\n');
   }
 }

@@ -11,7 +11,7 @@ export const phone = {
   },
   settings: {
     stopwatch: 'Timer notifications',
-    stopwatchHint: 'See and stop timers without opening the app',
+    stopwatchHint: 'Stop a timer from outside the app',
     reminder: 'Long timer reminder',
     after_one: 'After {{count}} hour',
     after_other: 'After {{count}} hours',
