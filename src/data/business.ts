@@ -26,11 +26,11 @@ export function saveBusinessProfile(books: Books, { logo, ...details }: Business
   return books.write(async (transaction) => {
     const before = await readBusinessProfile(transaction);
     transaction.update('settings', SETTINGS_ID, details);
-    if (logo?.base64 === before.logo?.base64) return;
-
-    const row = logo && { ...logo, id: newId() };
-    if (row) transaction.insert('logos', row);
-    transaction.update('settings', SETTINGS_ID, { logoId: row?.id ?? null });
+    if (logo?.base64 !== before.logo?.base64) {
+      const row = logo && { ...logo, id: newId() };
+      if (row) transaction.insert('logos', row);
+      transaction.update('settings', SETTINGS_ID, { logoId: row?.id ?? null });
+    }
     transaction.removeAll(
       'logos',
       `where id not in (select logoId from settings where logoId is not null

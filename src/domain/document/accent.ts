@@ -1,6 +1,9 @@
 type Channels = number[];
 
 const READABLE_CONTRAST = 4.5;
+/** A paler accent, such as yellow, would turn muddy before it could be read. */
+const WORTH_DARKENING = 2;
+const NEAR_BLACK = [26, 29, 33];
 
 const channelsOf = (color: string): Channels => [1, 3, 5].map((at) => parseInt(color.slice(at, at + 2), 16));
 
@@ -22,11 +25,22 @@ export function parseColor(typed: string): string | null {
   return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
 }
 
-/** A pale wash of the accent colour, and the accent darkened until it can be read on that wash. */
+/** A pale wash of the accent colour, and the colour nearest to the accent that can be read on that wash. */
 export function shadesOf(accent: string): { wash: string; ink: string } {
-  let ink = channelsOf(accent);
-  const wash = ink.map((value) => Math.round(255 - (255 - value) * 0.09));
-  while ((luminance(wash) + 0.05) / (luminance(ink) + 0.05) < READABLE_CONTRAST)
-    ink = ink.map((value) => Math.floor(value * 0.95));
+  const channels = channelsOf(accent);
+  const wash = channels.map((value) => Math.round(255 - (255 - value) * 0.09));
+  const contrastOf = (text: Channels): number => (luminance(wash) + 0.05) / (luminance(text) + 0.05);
+  let ink = contrastOf(channels) < WORTH_DARKENING ? NEAR_BLACK : channels;
+  while (contrastOf(ink) < READABLE_CONTRAST) ink = ink.map((value) => Math.floor(value * 0.95));
   return { wash: colorOf(wash), ink: colorOf(ink) };
 }
+
+/** Offered in the business profile, beside any colour that the user types. */
+export const suggestedAccents = [
+  { name: 'green', color: '#0B6B5B' },
+  { name: 'blue', color: '#1F56C2' },
+  { name: 'violet', color: '#6D3FB8' },
+  { name: 'red', color: '#B8233F' },
+  { name: 'orange', color: '#B8500F' },
+  { name: 'black', color: '#22262B' },
+] as const;

@@ -1,5 +1,5 @@
-const A4 = { width: 595, height: 842, margin: 44 };
-const LETTER = { width: 612, height: 792, margin: 44 };
+const A4 = { width: 595, height: 842, margin: 42 };
+const LETTER = { width: 612, height: 792, margin: 42 };
 
 const letterCountries = /^(US|CA|MX|BZ|CL|CO|CR|DO|GT|NI|PA|PH|PR|SV|VE)$/;
 

@@ -18,8 +18,11 @@ export function parseBic(typed: string): string | null {
   return isValidBIC(compact(typed)) ? compact(typed) : null;
 }
 
-export function takesSepaTransfers(iban: string): boolean {
-  return isSEPACountry(iban.slice(0, 2));
+/** Countries that joined SEPA after the package's copy of the list. */
+const newerMembers = /^(AL|MD|ME|MK|RS)$/;
+
+export function isInSepa(country: string): boolean {
+  return isSEPACountry(country) || newerMembers.test(country);
 }
 
 /** A SEPA credit transfer in euros, or null if the account cannot receive this one. */
@@ -27,7 +30,7 @@ export function epcPayload(seller: Business, request: PaymentRequest): string | 
   const iban = parseIban(seller.iban);
   const name = Array.from(oneLine(seller.name, 70));
   const reference = Array.from(oneLine(request.reference, 140));
-  if (!iban || !takesSepaTransfers(iban) || name.length === 0 || request.amount > MAX_CENTS) return null;
+  if (!iban || !isInSepa(iban.slice(0, 2)) || name.length === 0 || request.amount > MAX_CENTS) return null;
 
   const header = ['BCD', '002', '1', 'SCT', parseBic(seller.bic) ?? ''];
   const transfer = [compact(iban), `EUR${plainAmount(request)}`, '', ''];

@@ -1,5 +1,19 @@
 import type { ReactNode } from 'react';
+import { readSettings } from '../../data/settings';
+import { useLive } from '../../data/useLive';
+import { t } from '../../i18n/text';
+import { LinkRow } from '../../ui/LinkRow';
+import { useAppNavigation } from '../navigation';
 
 export function BusinessRows(): ReactNode {
-  return null;
+  const navigation = useAppNavigation();
+  const settings = useLive(readSettings);
+  return (
+    <LinkRow
+      icon="storefront-outline"
+      title={t('business.title')}
+      subtitle={settings && (settings.business.name || t('business.notSet'))}
+      onPress={() => navigation.navigate('BusinessProfile')}
+    />
+  );
 }

@@ -49,6 +49,9 @@ export function InvoicePreview({
                 {dotted(view.title, view.stamp)}
               </Text>
               <Text kind="title">{view.number}</Text>
+              <Text kind="small" tone="quiet">
+                {view.project}
+              </Text>
             </View>
             {logo && <LogoImage logo={logo} />}
           </Inline>
@@ -59,7 +62,6 @@ export function InvoicePreview({
               <Fact key={fact.label} {...fact} />
             ))}
           </Columns>
-          <Fact {...view.project} />
           <Lines lines={lines} />
         </Stack>
         {view.sums.map((sum, index) => (

@@ -6,7 +6,7 @@ html {
   -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none;
 }
 body {
-  font: 9.5pt/1.45 -apple-system, Roboto, "Noto Sans", "Helvetica Neue", Arial, sans-serif;
+  font: 9.5pt/13.5pt -apple-system, Roboto, "Noto Sans", "Helvetica Neue", Arial, sans-serif;
   font-variant-numeric: tabular-nums; font-variant-ligatures: no-common-ligatures;
   color: #1A1D21; background: #FFFFFF; word-break: break-word;
 }
@@ -17,53 +17,57 @@ a { color: var(--ink); }
 /* Typed text keeps its line breaks, and each line its own direction. */
 .typed { white-space: pre-line; unicode-bidi: plaintext; text-align: left; }
 .quiet { color: var(--quiet); }
-.small { font-size: 8.5pt; }
+.small { font-size: 8.5pt; line-height: 12pt; }
 .strong { font-weight: 700; }
 .caption { font-size: 8.5pt; font-weight: 700; color: var(--ink); margin-bottom: 3pt; }
-.name { font-size: 11pt; line-height: 1.35; font-weight: 700; margin-bottom: 2pt; }
+.name { font-size: 10.5pt; font-weight: 700; }
 .figure { text-align: right; white-space: nowrap; }
 .spread { display: flex; justify-content: space-between; gap: 20pt; }
 
-header { align-items: center; padding: 20pt 0 26pt; border-top: 5pt solid var(--accent); }
-header > * { max-width: 58%; }
-header img { display: block; max-width: 170pt; max-height: 58pt; }
-.brand { font-size: 16pt; line-height: 1.25; font-weight: 700; color: var(--ink); }
-.identity { flex: none; margin-left: auto; text-align: right; }
-.identity .title { display: block; font-size: 20pt; line-height: 1.2; font-weight: 700; }
-.identity .number { display: block; font-size: 12pt; }
+header { align-items: center; padding: 20pt 0 24pt; border-top: 5pt solid var(--accent); }
+header img { flex: none; max-width: 150pt; max-height: 54pt; }
+h1 { font-size: 19pt; line-height: 1.25; font-weight: 700; }
+h1 bdi { font-weight: 400; }
+.project { margin-top: 3pt; font-size: 11pt; line-height: 15pt; }
 .stamp {
-  display: inline-block; margin-top: 5pt; padding: 1pt 10pt; font-size: 11pt; font-weight: 700;
-  color: var(--ink); border: 1.5pt solid; border-radius: 4pt;
+  display: inline-block; margin-left: 6pt; padding: 2pt 10pt; vertical-align: 3pt; font-size: 11pt;
+  color: #FFFFFF; background: var(--ink); border-radius: 10pt;
 }
 
-.parties, .facts { display: grid; grid-template-columns: 1fr 1fr 1.5fr 0.5fr; column-gap: 20pt; }
-.parties > * { grid-column: span 2; }
-.facts { margin-top: 18pt; padding: 9pt 0; border: solid var(--rule); border-width: 0.75pt 0; }
-.project { margin: 18pt 0 6pt; break-after: avoid; }
+.parties { margin-bottom: 20pt; }
+.party { flex: 1; }
+.facts { flex: 0 0 36%; }
+.facts .spread { gap: 6pt; }
+.facts dt { flex: none; }
+.facts dd { text-align: right; unicode-bidi: plaintext; }
 
 table { width: 100%; border-spacing: 0; }
 tr { break-inside: avoid; }
-th, td { padding: 6pt 0; text-align: left; vertical-align: baseline; }
-th { font-size: 8.5pt; color: var(--quiet); white-space: nowrap; border-bottom: 0.75pt solid #1A1D21; }
+th, td { padding: 5.25pt 0; text-align: left; vertical-align: baseline; }
+th { font-size: 8.5pt; font-weight: 700; color: var(--ink); white-space: nowrap; border-bottom: 0.75pt solid; }
 td { border-bottom: 0.75pt solid var(--rule); }
 .wide { width: 100%; padding-right: 20pt; }
-td.sign { padding: 6pt 12pt; color: var(--quiet); }
+td.sign { padding: 5.25pt 14pt; color: var(--quiet); }
 td.date { padding-right: 24pt; white-space: nowrap; }
 
-/* The sums never stand on a page without a line above them. */
-.closing { break-inside: avoid; break-before: avoid; padding-top: 8pt; }
-.sums { width: calc(50% - 10pt); margin-left: auto; }
-.sums > * { padding: 2.5pt 0; }
-.sums > * + .strong { margin-top: 4pt; padding-top: 6pt; border-top: 0.75pt solid var(--rule); }
-.due { align-items: center; margin-top: 12pt; padding: 12pt 16pt; border-radius: 6pt; background: var(--wash); }
-.due .figure { font-size: 26pt; line-height: 1.2; font-weight: 700; color: var(--ink); }
-.tax-note { margin-top: 10pt; }
+/* As the table's last row, the sums take a line with them when they move to a new page. */
+.closing { break-before: avoid; }
+.closing td { padding: 7pt 0 0; border: none; }
+.sums { flex: none; min-width: 36%; max-width: 60%; }
+.sums > *, .tax-note { padding: 1.5pt 0 2.25pt; }
+.sums .strong { margin-top: 4pt; padding-top: 6pt; border-top: 0.75pt solid var(--rule); }
+.due {
+  display: grid; grid-template-columns: 1fr auto; align-items: center; column-gap: 20pt; break-inside: avoid;
+  margin-top: 10pt; padding: 12pt 16pt; border-radius: 6pt; background: var(--wash);
+}
+.due .figure { grid-row: span 2; font-size: 26pt; line-height: 1.1; font-weight: 700; color: var(--ink); }
 
-.note, .payment { margin-top: 18pt; }
-.payment { break-inside: avoid; }
-.payment dl { display: grid; grid-template-columns: max-content auto; gap: 2pt 16pt; margin-top: 6pt; }
+.note { margin-top: 14pt; }
+.payment { margin-top: 10pt; break-inside: avoid; }
+.payment h2, .payment dl { margin-top: 5pt; }
+.payment dl { display: grid; grid-template-columns: max-content auto; gap: 1.5pt 16pt; }
 figure { flex: none; text-align: center; }
 figure svg { display: block; min-width: 32mm; min-height: 32mm; margin: 0 auto; }
 
-.timesheet { break-before: page; page-break-before: always; }
+.timesheet { break-before: page; }
 `;

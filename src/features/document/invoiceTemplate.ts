@@ -4,25 +4,24 @@ import { invoiceStyles } from './invoiceStyles';
 
 const header = `
 <header class="spread">
-  {{#logo}}<img src="{{uri}}" alt="{{label}}">{{/logo}}
-  {{^logo}}<p class="brand typed">{{seller.name}}</p>{{/logo}}
-  <div class="identity">
-    <h1><span class="title">{{title}}</span> <bdi class="number">{{number}}</bdi></h1>
-    {{#stamp}}<p class="stamp">{{stamp}}</p>{{/stamp}}
+  <div>
+    <h1>{{title}} <bdi>{{number}}</bdi> {{#stamp}}<span class="stamp">{{stamp}}</span>{{/stamp}}</h1>
+    <p class="project typed quiet">{{project}}</p>
   </div>
+  {{#logo}}<img src="{{uri}}" alt="{{label}}">{{/logo}}
 </header>`;
 
 const party = `
-<section>
+<section class="party">
   <h2 class="caption">{{role}}</h2>
   <p class="name typed">{{name}}</p>
   {{#details}}<p class="typed">{{.}}</p>{{/details}}
 </section>`;
 
-const project = `
-<section class="project">
-  <h2 class="caption">{{project.label}}</h2>
-  <p class="name typed">{{project.value}}</p>
+const facts = `
+<section class="facts">
+  <h2 class="caption">{{factsTitle}}</h2>
+  <dl>{{#facts}}<div class="spread"><dt class="quiet">{{label}}</dt><dd>{{value}}</dd></div>{{/facts}}</dl>
 </section>`;
 
 const description = `
@@ -30,6 +29,19 @@ const description = `
   <p class="typed">{{label}}</p>
   {{#detail}}<p class="typed small quiet">{{detail}}</p>{{/detail}}
 </td>`;
+
+const closing = `
+<div class="spread">
+  <p class="tax-note typed">{{taxNote}}</p>
+  <dl class="sums">{{#sums}}
+    <div class="spread{{#strong}} strong{{/strong}}">
+      <dt class="typed">{{label}}</dt><dd class="figure">{{value}}</dd>
+    </div>
+  {{/sums}}</dl>
+</div>
+{{#due}}<div class="due">
+  <h2 class="name">{{label}}</h2><p class="figure">{{value}}</p><p>{{remark}}</p>
+</div>{{/due}}`;
 
 const lines = `
 <table>
@@ -39,26 +51,16 @@ const lines = `
     <th class="figure" colspan="2">{{unitPrice}}</th>
     <th class="figure" colspan="2">{{amount}}</th>
   </tr>{{/columns}}</thead>
-  <tbody>{{#lines}}<tr>
-    ${description}
-    <td class="figure">{{quantity}}</td><td class="sign">×</td>
-    <td class="figure">{{unitPrice}}</td><td class="sign">=</td>
-    <td class="figure">{{amount}}</td>
-  </tr>{{/lines}}</tbody>
+  <tbody>
+    {{#lines}}<tr>
+      ${description}
+      <td class="figure">{{quantity}}</td><td class="sign">×</td>
+      <td class="figure">{{unitPrice}}</td><td class="sign">=</td>
+      <td class="figure">{{amount}}</td>
+    </tr>{{/lines}}
+    <tr class="closing"><td colspan="6">${closing}</td></tr>
+  </tbody>
 </table>`;
-
-const closing = `
-<section class="closing">
-  <dl class="sums">{{#sums}}
-    <div class="spread{{#strong}} strong{{/strong}}">
-      <dt class="typed">{{label}}</dt><dd class="figure">{{value}}</dd>
-    </div>
-  {{/sums}}</dl>
-  {{#due}}<div class="due spread">
-    <div><h2 class="name">{{label}}</h2><p class="quiet">{{remark}}</p></div>
-    <p class="figure">{{value}}</p>
-  </div>{{/due}}
-</section>`;
 
 const payment = `
 <section class="payment spread">
@@ -81,16 +83,13 @@ const payment = `
 const timesheet = `
 <section class="timesheet">
   ${header}
-  ${project}
   <table>
     <thead>{{#columns}}<tr><th>{{date}}</th><th>{{work}}</th><th class="figure">{{hours}}</th></tr>{{/columns}}</thead>
-    <tbody>{{#rows}}<tr>
-      <td class="date">{{date}}</td>${description}<td class="figure">{{hours}}</td>
-    </tr>{{/rows}}</tbody>
+    <tbody>
+      {{#rows}}<tr><td class="date">{{date}}</td>${description}<td class="figure">{{hours}}</td></tr>{{/rows}}
+      <tr class="closing strong"><td colspan="2">{{total.label}}</td><td class="figure">{{total.value}}</td></tr>
+    </tbody>
   </table>
-  <dl class="closing sums">
-    <div class="spread strong"><dt>{{total.label}}</dt><dd class="figure">{{total.value}}</dd></div>
-  </dl>
 </section>`;
 
 export const invoiceTemplate = `<!doctype html>
@@ -115,12 +114,8 @@ ${invoiceStyles}
 </head>
 <body>
 ${header}
-<div class="parties">{{#seller}}${party}{{/seller}}{{#buyer}}${party}{{/buyer}}</div>
-<dl class="facts">{{#facts}}<div><dt class="small quiet">{{label}}</dt><dd class="strong">{{value}}</dd></div>{{/facts}}</dl>
-${project}
+<div class="parties spread">{{#seller}}${party}{{/seller}}{{#buyer}}${party}{{/buyer}}${facts}</div>
 ${lines}
-${closing}
-{{#taxNote}}<p class="tax-note typed">{{taxNote}}</p>{{/taxNote}}
 {{#payment}}${payment}{{/payment}}
 {{#note}}<section class="note"><h2 class="caption">{{label}}</h2><p class="typed">{{value}}</p></section>{{/note}}
 {{#timesheet}}${timesheet}{{/timesheet}}

@@ -42,7 +42,8 @@ export interface InvoiceView {
   accentColor: string;
   seller: PartyView;
   buyer: PartyView;
-  project: Labelled;
+  project: string;
+  factsTitle: string;
   facts: Labelled[];
   columns: { description: string; quantity: string; unitPrice: string; amount: string };
   lines: { label: string; detail: string; quantity: string; unitPrice: string; amount: string }[];

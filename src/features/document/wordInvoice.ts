@@ -130,7 +130,8 @@ export function wordInvoice(invoice: Invoice, balance: InvoiceBalance, format: F
     stamp: standing === 'due' ? '' : t(`document.standing.${standing}.stamp`),
     accentColor: document.seller.accentColor,
     ...wordParties(document),
-    project: { label: t('document.project'), value: document.projectName },
+    project: document.projectName,
+    factsTitle: t('document.details'),
     facts: labelled(
       [t('document.issueDate'), format.date(invoice.issueDate)],
       [t('document.dueDate'), format.date(invoice.dueDate)],

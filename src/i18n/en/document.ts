@@ -13,7 +13,7 @@ export const document = {
   from: 'From',
   billTo: 'Bill to',
   taxId: 'Tax ID {{id}}',
-  project: 'Project',
+  details: 'Details',
   issueDate: 'Issue date',
   dueDate: 'Due date',
   workPeriod: 'Period of work',
