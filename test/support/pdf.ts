@@ -39,8 +39,12 @@ export function pdfPages(bytes: Uint8Array): Promise<string[]> {
       const pages = [];
       for (let number = 1; number <= pdf.numPages; number++) {
         const { items } = await (await pdf.getPage(number)).getTextContent();
-        const runs = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : ''));
-        pages.push(runs.join('').replace(/\s+/g, ' '));
+        const runs = items.filter((item) => 'str' in item);
+        const spaced = runs.map(({ str, transform }, index) => {
+          const onNewBaseline = transform[5] !== runs[index - 1]?.transform[5];
+          return onNewBaseline ? ` ${str}` : str;
+        });
+        pages.push(spaced.join('').replace(/\s+/g, ' ').trim());
       }
       return pages;
     }),

@@ -41,6 +41,6 @@ export const suggestedAccents = [
   { name: 'blue', color: '#1F56C2' },
   { name: 'violet', color: '#6D3FB8' },
   { name: 'red', color: '#B8233F' },
-  { name: 'orange', color: '#B8500F' },
+  { name: 'orange', color: '#AE4C0E' },
   { name: 'black', color: '#22262B' },
 ] as const;
