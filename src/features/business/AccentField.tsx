@@ -16,10 +16,12 @@ export function AccentField({
 }): ReactNode {
   const borderColor = useTheme().colors.outline;
   const chosen = useWatch({ control, name: 'accentColor' });
+  const isOwn = chosen && suggestedAccents.every(({ color }) => color !== chosen);
+  const swatches = isOwn ? [...suggestedAccents, { name: 'own', color: chosen } as const] : suggestedAccents;
   return (
     <>
-      <View role="radiogroup" aria-label={t('business.fields.suggestedColors')} style={styles.swatches}>
-        {suggestedAccents.map(({ name, color }) => (
+      <View role="radiogroup" aria-label={t('business.fields.colors')} style={styles.swatches}>
+        {swatches.map(({ name, color }) => (
           <TouchableRipple
             key={name}
             borderless

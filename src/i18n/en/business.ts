@@ -10,7 +10,7 @@ export const business = {
     email: 'E-mail',
     phone: 'Phone',
     accentColor: 'Accent colour',
-    suggestedColors: 'Suggested colours',
+    colors: 'Colours',
     terms: 'Payment terms',
     days: 'days',
     paymentInstructions: 'Payment instructions',
@@ -31,7 +31,7 @@ export const business = {
     pixKey: 'Invoices in reais get a Pix code.',
     upiId: 'Invoices in Indian rupees get a UPI code.',
     paymentLink:
-      'Shown on invoices, with a code if they have no other. {amount}, {currency} and {number} in it are filled in.',
+      'Invoices show it, with a code to scan. They fill in {amount}, {currency} and {number} if you put those in it.',
   },
   errors: {
     color: 'Type a colour code, such as #0B6B5B.',
@@ -60,5 +60,6 @@ export const business = {
     red: 'Red',
     orange: 'Orange',
     black: 'Black',
+    own: 'Your own colour',
   },
 } as const;
