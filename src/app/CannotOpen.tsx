@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Refusal } from '../domain/refusal';
+import { RescueCopy } from '../features/backup/RescueCopy';
 import { t } from '../i18n/text';
 import { EmptyState } from '../ui/notices';
 import { space } from '../ui/theme';
 
+const knownCauses = ['newerDatabase', 'missingMigration'] as const;
+
 export function CannotOpen({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
-  const cause = error instanceof Refusal && error.reason === 'newerDatabase' ? 'newer' : 'unreadable';
+  const cause =
+    knownCauses.find((known) => error instanceof Refusal && error.reason === known) ?? 'unreadable';
   return (
     <ScrollView contentContainerStyle={styles.centred}>
       <EmptyState
@@ -15,6 +19,7 @@ export function CannotOpen({ error, onRetry }: { error: unknown; onRetry: () => 
         message={t(`backup.cannotOpen.${cause}.message`)}
         action={{ label: t('backup.cannotOpen.retry'), onPress: onRetry }}
       />
+      {cause !== 'newerDatabase' && <RescueCopy />}
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import type { OnStep } from '../../domain/backup/format';
+import { FILE_PREFIX, type OnStep } from '../../domain/backup/format';
 import type { Instant } from '../../domain/time/calendar';
 import type { AppFile, Files } from '../../services/files';
 import type { Services } from '../../services/services';
@@ -21,7 +21,7 @@ export interface AutomaticCopy {
 }
 
 const FOLDER: AppFile = { folder: 'documents', path: 'copies' };
-const COPY_NAME = new RegExp(`^(\\d+)-(${Object.keys(copiesKept).join('|')})-(\\d+)\\.json$`);
+const COPY_NAME = new RegExp(`^${FILE_PREFIX}-(\\d+)-(${Object.keys(copiesKept).join('|')})-(\\d+)\\.json$`);
 
 const fileNamed = (name: string): AppFile => ({ ...FOLDER, path: `${FOLDER.path}/${name}` });
 
@@ -50,7 +50,7 @@ export async function addCopy(
   const unfinished = fileNamed(`${reason}.unfinished`);
   await writeBackup(reader, files, { file: unfinished, savedAt }, onStep);
   const [newest] = await listCopies(files);
-  const file = fileNamed(`${(newest?.serial ?? 0) + 1}-${reason}-${savedAt}.json`);
+  const file = fileNamed(`${FILE_PREFIX}-${(newest?.serial ?? 0) + 1}-${reason}-${savedAt}.json`);
   await files.move(unfinished, file);
   return file;
 }

@@ -1,9 +1,9 @@
-import type { OnStep } from '../../domain/backup/format';
+import { FILE_PREFIX, MAX_BACKUP_BYTES, type OnStep } from '../../domain/backup/format';
 import { dateAt } from '../../domain/time/calendar';
-import type { AppFile } from '../../services/files';
+import type { AppFile, Files } from '../../services/files';
 import type { Services } from '../../services/services';
 import type { Books } from '../store/books';
-import { onBackedUpChange, reviseStanding } from './standing';
+import { onBackedUpChange, reviseBackupState } from './backupState';
 import { writeBackup } from './writeBackup';
 
 /** Holds the latest backup only. It stays, because another app may read a shared file much later. */
@@ -17,7 +17,7 @@ export async function exportBackup(
   onStep?: OnStep,
 ): Promise<boolean> {
   const savedAt = clock.now();
-  const name = `freelancer-tracker-${dateAt(savedAt, locale.current().zone)}.json`;
+  const name = `${FILE_PREFIX}-${dateAt(savedAt, locale.current().zone)}.json`;
   const file = { ...OUTBOX, path: `${OUTBOX.path}/${name}` };
   let changedMeanwhile = false;
   const stopListening = onBackedUpChange(books, () => (changedMeanwhile = true));
@@ -27,10 +27,14 @@ export async function exportBackup(
       await writeBackup(reader, files, { file, savedAt }, onStep);
     });
     if (!(await handOver(file))) return false;
-    await reviseStanding(books, () => ({ savedAt, unsavedSince: changedMeanwhile ? savedAt : null }));
+    await reviseBackupState(books, () => ({ savedAt, unsavedSince: changedMeanwhile ? savedAt : null }));
     monitoring.breadcrumb('backup_saved');
     return true;
   } finally {
     stopListening();
   }
+}
+
+export async function isLastExportTooLarge(files: Files): Promise<boolean> {
+  return (await files.list(OUTBOX)).some(({ bytes }) => bytes > MAX_BACKUP_BYTES);
 }

@@ -4,6 +4,7 @@ import type { Instant } from '../time/calendar';
 export const BACKUP_FORMAT = 'freelancer-tracker-backup';
 export const BACKUP_VERSION = 1;
 export const BACKUP_MIME_TYPE = 'application/json';
+export const FILE_PREFIX = 'freelancer-tracker';
 export const MAX_BACKUP_BYTES = 100_000_000;
 
 /** Reference rates come with the app, so a backup leaves them out and a restore leaves them alone. */

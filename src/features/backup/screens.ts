@@ -1,1 +1,9 @@
-export const backupScreens = {};
+import { BackupScreen } from './BackupScreen';
+
+declare module '../navigation' {
+  interface Routes {
+    Backup: undefined;
+  }
+}
+
+export const backupScreens = { Backup: BackupScreen };

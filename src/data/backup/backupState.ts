@@ -4,7 +4,7 @@ import type { Clock } from '../../services/clock';
 import type { Books } from '../store/books';
 
 /** How far the copies are behind the books. It belongs to this device, so no backup holds it. */
-export interface Standing {
+export interface BackupState {
   /** The date of the last backup that is known to have left the app. */
   savedAt: Instant | null;
   /** When the books first came to differ from that backup. */
@@ -14,38 +14,57 @@ export interface Standing {
 }
 
 const KEY = 'backup';
-const atFirst: Standing = {
+const atFirst: BackupState = {
   savedAt: null,
   unsavedSince: null,
   changedSinceDailyCopy: true,
   dailyCopyFailed: false,
 };
 
-/** Each revision waits for the one before it, so none overwrites another. */
-const latest = new WeakMap<Books, Promise<Standing>>();
+interface Kept {
+  /** Each revision waits for the one before it, so none overwrites another. */
+  latest: Promise<BackupState>;
+  listeners: Set<() => void>;
+}
 
-export function standingOf(books: Books): Promise<Standing> {
-  return (
-    latest.get(books) ??
-    books.device.get<Standing>(KEY).then(
+const keptByBooks = new WeakMap<Books, Kept>();
+
+function keptFor(books: Books): Kept {
+  const kept = keptByBooks.get(books) ?? {
+    latest: books.device.get<BackupState>(KEY).then(
       (stored) => stored ?? atFirst,
       () => atFirst,
-    )
-  );
+    ),
+    listeners: new Set(),
+  };
+  keptByBooks.set(books, kept);
+  return kept;
+}
+
+export function backupStateOf(books: Books): Promise<BackupState> {
+  return keptFor(books).latest;
 }
 
 /** Never rejects: the work that it records is done, even if a full disk leaves no room to say so. */
-export async function reviseStanding(
+export async function reviseBackupState(
   books: Books,
-  revise: (before: Standing) => Partial<Standing>,
+  revise: (before: BackupState) => Partial<BackupState>,
 ): Promise<void> {
-  const revised = standingOf(books).then(async (before) => {
+  const kept = keptFor(books);
+  kept.latest = kept.latest.then(async (before) => {
     const after = { ...before, ...revise(before) };
     if (JSON.stringify(after) !== JSON.stringify(before)) await books.device.set(KEY, after).catch(() => {});
     return after;
   });
-  latest.set(books, revised);
-  await revised;
+  await kept.latest;
+  for (const listener of [...kept.listeners]) listener();
+}
+
+/** Hears of every revision: each write, backup and copy ends in one. Returns a function that stops listening. */
+export function onBackupStateChange(books: Books, listener: () => void): () => void {
+  const { listeners } = keptFor(books);
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 /** Hears of each write that changes what a backup would hold. Returns a function that stops listening. */
@@ -53,9 +72,9 @@ export function onBackedUpChange(books: Books, listener: () => void): () => void
   return books.onChange((changed) => backedUpTables.some((table) => changed.has(table)) && listener());
 }
 
-export function keepStanding(books: Books, clock: Clock): void {
+export function keepBackupState(books: Books, clock: Clock): void {
   onBackedUpChange(books, () =>
-    reviseStanding(books, ({ unsavedSince }) => ({
+    reviseBackupState(books, ({ unsavedSince }) => ({
       unsavedSince: unsavedSince ?? clock.now(),
       changedSinceDailyCopy: true,
     })),
