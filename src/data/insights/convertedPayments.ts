@@ -7,6 +7,7 @@ import type { DateRange, PlainDate } from '../../domain/time/calendar';
 import { readRateTable } from '../rates/conversion';
 import { readSettings } from '../settings';
 import type { Reader } from '../store/reader';
+import { INCOME_BETWEEN } from './reportedPayments';
 
 export interface ConvertedPayment {
   payment: Payment;
@@ -23,11 +24,10 @@ export interface ConvertedPayment {
 /** A period's payments and refunds, oldest first. Write-offs are not income, so they are left out. */
 export async function readConvertedPayments(reader: Reader, range: DateRange): Promise<ConvertedPayment[]> {
   const { reportingCurrency } = await readSettings(reader);
-  const payments = await reader.list(
-    'payments',
-    `where receivedOn between ? and ? and kind <> 'writeOff' order by receivedOn, createdAt`,
-    [range.first, range.last],
-  );
+  const payments = await reader.list('payments', `${INCOME_BETWEEN} order by receivedOn, createdAt`, [
+    range.first,
+    range.last,
+  ]);
   const currencies = [reportingCurrency, ...payments.map(({ currency }) => currency)];
   const rates = await readRateTable(reader, currencies, range);
   return payments.map((payment) => {

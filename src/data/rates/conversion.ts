@@ -1,5 +1,6 @@
 import type { Minor, Money } from '../../domain/money/exact';
 import { convert } from '../../domain/rates/rate';
+import { rateHistory } from '../../domain/rates/rateHistory';
 import { RateTable } from '../../domain/rates/rateTable';
 import type { DateRange, PlainDate } from '../../domain/time/calendar';
 import type { Reader } from '../store/reader';
@@ -32,7 +33,7 @@ export async function readRateTable(
     : [];
   const histories = rows
     .filter((row) => row.currency !== null)
-    .map((row) => [row.currency, { dates: row.dates.split(','), perEur: row.perEur.split(',') }] as const);
+    .map((row) => [row.currency, rateHistory(row.dates.split(','), row.perEur.split(','))] as const);
   return new RateTable(new Map(histories), manualRates, coveredCurrencies);
 }
 
@@ -45,6 +46,6 @@ export async function readConversion(
 ): Promise<{ amount: Minor; rateDate: PlainDate | null } | null> {
   if (currency === to) return { amount, rateDate: null };
   const rates = await readRateTable(reader, [currency, to], { first: date, last: date });
-  const rate = rates.between(currency, to, date);
+  const rate = rates.between(currency, to)(date);
   return rate && { amount: convert(amount, currency, to, rate), rateDate: rate.date };
 }

@@ -16,6 +16,7 @@ export const indexes: Partial<Record<Table, Record<string, Index>>> = {
     byStart: { on: 'startedAt, endedAt, projectId, settled' },
     byProject: { on: 'projectId, startedAt, endedAt, settled' },
     unbilled: { on: 'projectId, startedAt, endedAt, invoiceId, billable, settled', where: UNBILLED_ENTRY },
+    settled: { on: 'projectId, startedAt, endedAt, settled', where: 'settled = 1' },
     byTask: { on: 'taskId, startedAt, endedAt', where: 'taskId is not null' },
     byInvoice: { on: 'invoiceId', where: 'invoiceId is not null' },
   },

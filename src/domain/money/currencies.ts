@@ -30,3 +30,7 @@ export function digitsOf(currency: string): number {
   if (digits === undefined) throw new Error('Unknown currency');
   return digits;
 }
+
+export function currencyName(currency: string): string {
+  return currencies.find(({ code }) => code === currency)?.name ?? currency;
+}

@@ -11,10 +11,11 @@ export interface ConvertedIncome extends Income {
   rate: Rate | null;
 }
 
-function rateFor(payment: RatedPayment, to: string, rates: RateTable): Rate | null {
+/** The rate that the user really got, if it is to this currency, and otherwise the table's. */
+export function rateFor(payment: RatedPayment, to: string, rates: RateTable): Rate | null {
   return payment.rateToReporting !== null && payment.rateCurrency === to
     ? { ...fractionOf(payment.rateToReporting), date: payment.receivedOn }
-    : rates.between(payment.currency, to, payment.receivedOn);
+    : rates.between(payment.currency, to)(payment.receivedOn);
 }
 
 /** A payment's income in another currency, or null when the rate is missing. */

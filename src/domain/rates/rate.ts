@@ -9,8 +9,8 @@ export interface Rate extends Fraction {
   date: PlainDate;
 }
 
-export function inverse({ numerator, denominator, date }: Rate): Rate {
-  return { numerator: denominator, denominator: numerator, date };
+export function inverse(rate: Rate | null): Rate | null {
+  return rate && { numerator: rate.denominator, denominator: rate.numerator, date: rate.date };
 }
 
 export function chained(first: Rate | null, second: Rate | null): Rate | null {

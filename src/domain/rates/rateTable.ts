@@ -1,100 +1,79 @@
-import { fractionOf, type Decimal } from '../money/exact';
+import { groupBy } from '../collections';
 import type { ManualRate } from '../records/exchangeRate';
-import type { PlainDate } from '../time/calendar';
-import { chained, EURO, inverse, newer, type Rate } from './rate';
+import { chained, EURO, inverse, newer } from './rate';
+import { rateHistory, type RateHistory } from './rateHistory';
 
-/** One currency's reference rates, oldest first. The nth rate belongs to the nth date. */
-export interface ReferenceHistory {
-  dates: readonly PlainDate[];
-  perEur: readonly Decimal[];
-}
+/** A way from one currency to another, or null where there is none on any date. */
+type Route = RateHistory | null;
 
-interface ManualHistory {
-  dates: PlainDate[];
-  rates: Rate[];
-}
+const reversed = (route: Route): Route => route && ((date) => inverse(route(date)));
 
-/** The place of the last date on or before `date`, or -1. */
-function latestIndex(dates: readonly PlainDate[], date: PlainDate): number {
-  let low = 0;
-  let high = dates.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((dates[middle] as PlainDate) <= date) low = middle + 1;
-    else high = middle;
-  }
-  return low - 1;
-}
+const joined = (first: Route, second: Route): Route =>
+  first && second && ((date) => chained(first(date), second(date)));
 
-/** Answers what one currency was worth in another on a date, never from a later rate. */
+/** On each date, the route whose oldest rate is newest. `preferred` wins a tie. */
+const either = (preferred: Route, other: Route): Route =>
+  preferred && other ? (date) => newer(preferred(date), other(date)) : (preferred ?? other);
+
+/** Answers what one currency was worth in another. Each pair's route is worked out once. */
 export class RateTable {
-  private readonly references: ReadonlyMap<string, ReferenceHistory>;
+  private readonly references: ReadonlyMap<string, RateHistory>;
   private readonly covered: ReadonlySet<string>;
-  /** By the currency converted from, and then to. Each manual rate is here in both directions. */
-  private readonly manuals = new Map<string, Map<string, ManualHistory>>();
+  private readonly typed = new Map<string, RateHistory>();
+  private readonly routes = new Map<string, RateHistory>();
 
-  /** `manualRates` come oldest first. `covered` are the currencies that have reference rates. */
+  /** `references` are per euro, and `manualRates` come oldest first. `covered` need no manual rate. */
   constructor(
-    references: ReadonlyMap<string, ReferenceHistory>,
-    manualRates: readonly Omit<ManualRate, 'id'>[],
+    references: ReadonlyMap<string, RateHistory>,
+    manualRates: readonly ManualRate[],
     covered: ReadonlySet<string>,
   ) {
     this.references = references;
     this.covered = covered;
-    for (const { base, quote, rate, date } of manualRates) {
-      const typed = { ...fractionOf(rate), date };
-      this.addManual(base, quote, typed);
-      this.addManual(quote, base, inverse(typed));
+    for (const [pair, rates] of groupBy(manualRates, ({ base, quote }) => base + quote)) {
+      const dates = rates.map(({ date }) => date);
+      const values = rates.map(({ rate }) => rate);
+      this.typed.set(pair, rateHistory(dates, values));
     }
   }
 
-  /** Of all routes between two different currencies, the one whose oldest rate is newest. Direct wins a tie. */
-  between(from: string, to: string, date: PlainDate): Rate | null {
-    let best = this.manual(from, to, date);
-    if (!this.covered.has(from)) {
-      for (const via of this.manuals.get(from)?.keys() ?? []) {
-        if (via === to || !this.covered.has(via)) continue;
-        best = newer(best, chained(this.manual(from, via, date), this.between(via, to, date)));
-      }
-      return best;
+  /** For two different currencies. */
+  between(from: string, to: string): RateHistory {
+    let history = this.routes.get(from + to);
+    if (!history) {
+      history = this.route(from, to) ?? (() => null);
+      this.routes.set(from + to, history);
     }
-    if (!this.covered.has(to)) {
-      const back = this.between(to, from, date);
-      return back && inverse(back);
-    }
-    return newer(best, this.throughEuro(from, to, date));
+    return history;
   }
 
-  private throughEuro(from: string, to: string, date: PlainDate): Rate | null {
-    if (from === EURO) return this.perEuro(to, date);
-    const fromEuro = this.perEuro(from, date);
-    const toEuro = fromEuro && inverse(fromEuro);
-    return to === EURO ? toEuro : chained(toEuro, this.perEuro(to, date));
+  private route(from: string, to: string): Route {
+    if (!this.covered.has(from)) return this.throughManualRates(from, to);
+    if (!this.covered.has(to)) return reversed(this.throughManualRates(to, from));
+    return either(this.manual(from, to), this.throughEuro(from, to));
   }
 
-  private perEuro(currency: string, date: PlainDate): Rate | null {
-    return newer(this.manual(EURO, currency, date), this.reference(currency, date));
+  private throughManualRates(from: string, to: string): Route {
+    return [...this.covered].reduce(
+      (best, via) => {
+        const first = via === to ? null : this.manual(from, via);
+        return first ? either(best, joined(first, this.route(via, to))) : best;
+      },
+      this.manual(from, to),
+    );
   }
 
-  private reference(currency: string, date: PlainDate): Rate | null {
-    const history = this.references.get(currency);
-    if (!history) return null;
-    const index = latestIndex(history.dates, date);
-    const published = history.dates[index];
-    const perEur = history.perEur[index];
-    return published && perEur ? { ...fractionOf(perEur), date: published } : null;
+  private throughEuro(from: string, to: string): Route {
+    if (from === EURO) return this.perEuro(to);
+    const toEuro = reversed(this.perEuro(from));
+    return to === EURO ? toEuro : joined(toEuro, this.perEuro(to));
   }
 
-  private manual(from: string, to: string, date: PlainDate): Rate | null {
-    const history = this.manuals.get(from)?.get(to);
-    return history?.rates[latestIndex(history.dates, date)] ?? null;
+  private perEuro(currency: string): Route {
+    return either(this.manual(EURO, currency), this.references.get(currency) ?? null);
   }
 
-  private addManual(from: string, to: string, rate: Rate): void {
-    const histories = this.manuals.get(from) ?? new Map<string, ManualHistory>();
-    const history = histories.get(to) ?? { dates: [], rates: [] };
-    history.dates.push(rate.date);
-    history.rates.push(rate);
-    this.manuals.set(from, histories.set(to, history));
+  private manual(from: string, to: string): Route {
+    return either(this.typed.get(from + to) ?? null, reversed(this.typed.get(to + from) ?? null));
   }
 }
