@@ -81,6 +81,7 @@ function reconcile(books: Required<Records>) {
     if (project.parentId) project.clientId = parent.clientId;
     project.hourlyRates.sort((a, b) => a.from - b.from);
     project.monthlyFees.sort((a, b) => a.from.localeCompare(b.from));
+    project.statusChanges.sort((a, b) => a.on.localeCompare(b.on));
   }
   const [issued] = books.invoices;
   Object.assign(issued, { status: 'issued', projectId: issued.projectId ?? parent.id });
@@ -98,8 +99,9 @@ function reconcile(books: Required<Records>) {
     invoice.detached.paid %= invoice.total + 1;
     invoice.detached.writtenOff %= invoice.total - invoice.detached.paid + 1;
   });
-  for (const work of [...books.entries, ...books.revisions, ...books.closedPeriods])
-    work.invoiceId &&= issued.id;
+  for (const work of [...books.entries, ...books.revisions, ...books.closedPeriods]) {
+    if (work.invoiceId) Object.assign(work, { invoiceId: issued.id, projectId: issued.projectId });
+  }
   books.entries.forEach((entry, index) => {
     if (index > 0 || entry.endedAt !== null)
       entry.endedAt = entry.startedAt + 86_400_000 - ((entry.endedAt ?? 0) % 86_400_000);

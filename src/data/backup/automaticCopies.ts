@@ -1,4 +1,5 @@
-import { FILE_PREFIX, type OnStep } from '../../domain/backup/format';
+import { FILE_PREFIX } from '../../domain/backup/format';
+import type { OnProgress } from '../../domain/csv/progress';
 import type { Instant } from '../../domain/time/calendar';
 import type { AppFile, Files } from '../../services/files';
 import type { Services } from '../../services/services';
@@ -43,12 +44,12 @@ export async function addCopy(
   reader: Reader,
   { files, clock }: CopyServices,
   reason: CopyReason,
-  onStep?: OnStep,
+  onProgress?: OnProgress,
 ): Promise<AppFile | null> {
   if (await readIsEmpty(reader)) return null;
   const savedAt = clock.now();
   const unfinished = fileNamed(`${reason}.unfinished`);
-  await writeBackup(reader, files, { file: unfinished, savedAt }, onStep);
+  await writeBackup(reader, files, { file: unfinished, savedAt }, onProgress);
   const [newest] = await listCopies(files);
   const file = fileNamed(`${FILE_PREFIX}-${(newest?.serial ?? 0) + 1}-${reason}-${savedAt}.json`);
   await files.move(unfinished, file);

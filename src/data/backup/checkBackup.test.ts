@@ -105,6 +105,7 @@ test.each([
   ['entries.0.endedAt', HOUR, 'entries 1 endNotAfterStart endedAt'],
   ['entries.0.endedAt', 25 * HOUR + 1000, 'entries 1 longerThanADay endedAt'],
   ['entries.0.invoiceId', 'void', 'entries 1 invoiceNotIssued invoiceId'],
+  ['entries.0.projectId', 'third', 'entries 1 otherProject invoiceId'],
   ['projects.2.parentId', 'part', 'projects 3 nestedTooDeep parentId'],
   ['projects.2.parentId', 'third', 'projects 3 nestedTooDeep parentId'],
   ['projects.1.clientId', 'other', 'projects 2 otherClientThanParent clientId'],

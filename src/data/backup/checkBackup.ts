@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 import { consistencyRules, type Rule } from '../../domain/backup/consistency';
-import type { BackedUpTable, Backup, Contents, OnStep } from '../../domain/backup/format';
+import type { BackedUpTable, Backup, Contents } from '../../domain/backup/format';
+import { tableByTable } from '../../domain/backup/tableByTable';
+import { stage, type OnProgress } from '../../domain/csv/progress';
 import { parseBackup, type UncheckedContents } from '../../domain/backup/parseBackup';
 import { wrongRecord } from '../../domain/backup/problems';
 import { tables } from '../../domain/records/tables';
-import { inSteps, stage } from './inSteps';
 import { referenceRules, uniquenessRules } from './keyRules';
 
 function shapeRule(table: BackedUpTable): Rule<unknown> {
@@ -18,32 +19,34 @@ function shapeRule(table: BackedUpTable): Rule<unknown> {
 
 function enforce(
   contents: UncheckedContents,
-  onStep: OnStep,
+  onProgress: OnProgress,
   rulesFor: (table: BackedUpTable) => Rule<never>[],
 ): Promise<void> {
-  return inSteps(contents, onStep, (table) => {
+  return tableByTable(contents, onProgress, (table) => {
     const rules = rulesFor(table) as Rule<unknown>[];
-    return (chunk, offset) =>
-      chunk.forEach((record, index) => {
+    let position = 0;
+    return (some) =>
+      some.forEach((record) => {
+        position++;
         for (const rule of rules) {
           const flaw = rule(record);
-          if (flaw) throw wrongRecord(table, offset + index, record, flaw);
+          if (flaw) throw wrongRecord(table, position, record, flaw);
         }
       });
   });
 }
 
 /** The backup in a file's text, fit to be restored. Otherwise it rejects with `BadBackup`, at the first fault. */
-export async function checkBackup(text: string, onStep?: OnStep): Promise<Backup> {
+export async function checkBackup(text: string, onProgress?: OnProgress): Promise<Backup> {
   const { savedAt, tables: unchecked } = parseBackup(text);
-  await enforce(unchecked, stage(onStep, 0, 0.7), (table) => [shapeRule(table)]);
+  await enforce(unchecked, stage(onProgress, 0, 0.7), (table) => [shapeRule(table)]);
 
   const contents = unchecked as Contents;
-  await enforce(contents, stage(onStep, 0.7, 0.9), (table) => [
+  await enforce(contents, stage(onProgress, 0.7, 0.9), (table) => [
     ...uniquenessRules(table),
     ...referenceRules(table, contents),
   ]);
   const consistency = consistencyRules(contents);
-  await enforce(contents, stage(onStep, 0.9, 1), (table) => consistency[table] ?? []);
+  await enforce(contents, stage(onProgress, 0.9, 1), (table) => consistency[table] ?? []);
   return { savedAt, tables: contents };
 }

@@ -1,4 +1,5 @@
-import { FILE_PREFIX, MAX_BACKUP_BYTES, type OnStep } from '../../domain/backup/format';
+import { FILE_PREFIX, MAX_BACKUP_BYTES } from '../../domain/backup/format';
+import type { OnProgress } from '../../domain/csv/progress';
 import { dateAt } from '../../domain/time/calendar';
 import type { AppFile, Files } from '../../services/files';
 import type { Services } from '../../services/services';
@@ -14,7 +15,7 @@ export async function exportBackup(
   books: Books,
   { files, clock, locale, monitoring }: Pick<Services, 'files' | 'clock' | 'locale' | 'monitoring'>,
   handOver: (file: AppFile) => Promise<boolean>,
-  onStep?: OnStep,
+  onProgress?: OnProgress,
 ): Promise<boolean> {
   const savedAt = clock.now();
   const name = `${FILE_PREFIX}-${dateAt(savedAt, locale.current().zone)}.json`;
@@ -24,7 +25,7 @@ export async function exportBackup(
   try {
     await books.readConsistently(async (reader) => {
       await files.remove(OUTBOX);
-      await writeBackup(reader, files, { file, savedAt }, onStep);
+      await writeBackup(reader, files, { file, savedAt }, onProgress);
     });
     if (!(await handOver(file))) return false;
     await reviseBackupState(books, () => ({ savedAt, unsavedSince: changedMeanwhile ? savedAt : null }));

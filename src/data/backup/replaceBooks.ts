@@ -1,4 +1,6 @@
-import { backedUpTables, type BackedUpTable, type Backup, type OnStep } from '../../domain/backup/format';
+import { backedUpTables, type BackedUpTable, type Backup } from '../../domain/backup/format';
+import { tableByTable } from '../../domain/backup/tableByTable';
+import { stage, type OnProgress } from '../../domain/csv/progress';
 import type { RecordOf } from '../../domain/records/tables';
 import type { AppFile, Files } from '../../services/files';
 import type { Services } from '../../services/services';
@@ -7,7 +9,6 @@ import { settingsForNewBooks } from '../store/openBooks';
 import type { Transaction } from '../store/transaction';
 import { addCopy, dropOldCopies, eraseCopies, type CopyServices } from './automaticCopies';
 import { OUTBOX } from './exportBackup';
-import { inSteps, stage } from './inSteps';
 import { reviseBackupState } from './backupState';
 
 export type BackupSource = 'file' | 'automaticCopy';
@@ -25,12 +26,12 @@ async function writeAfterSafetyCopy(
   services: CopyServices,
   reason: 'restore' | 'delete',
   action: (transaction: Transaction) => void | Promise<void>,
-  onCopyStep?: OnStep,
+  onCopyProgress?: OnProgress,
 ): Promise<void> {
   let copy = null as AppFile | null;
   try {
     await books.write(async (transaction) => {
-      copy = await addCopy(transaction, services, reason, onCopyStep);
+      copy = await addCopy(transaction, services, reason, onCopyProgress);
       await action(transaction);
     });
   } catch (error) {
@@ -47,17 +48,17 @@ export async function restoreBackup(
   services: CopyServices,
   { savedAt, tables }: Backup,
   source: BackupSource,
-  onStep?: OnStep,
+  onProgress?: OnProgress,
 ): Promise<void> {
   async function replace(transaction: Transaction): Promise<void> {
     removeEverything(transaction);
-    await inSteps<RecordOf<BackedUpTable>>(
+    await tableByTable<RecordOf<BackedUpTable>>(
       tables,
-      stage(onStep, 0.4, 0.8),
+      stage(onProgress, 0.4, 0.8),
       (table) => (chunk) => transaction.insertAll(table, chunk),
     );
   }
-  await writeAfterSafetyCopy(books, services, 'restore', replace, stage(onStep, 0, 0.4));
+  await writeAfterSafetyCopy(books, services, 'restore', replace, stage(onProgress, 0, 0.4));
   // A file is itself a saved copy of what the books now hold.
   await reviseBackupState(books, (before) =>
     source === 'file' ? { savedAt: Math.max(savedAt, before.savedAt ?? 0), unsavedSince: null } : {},
@@ -76,7 +77,7 @@ export async function deleteAllData(
   books: Books,
   services: CopyServices & Pick<Services, 'locale'>,
   copies: 'keep' | 'erase',
-  onStep?: OnStep,
+  onProgress?: OnProgress,
 ): Promise<'deleted' | 'copiesRemain'> {
   function startAfresh(transaction: Transaction): void {
     removeEverything(transaction);
@@ -84,7 +85,7 @@ export async function deleteAllData(
   }
   let copiesRemain = false;
   if (copies === 'keep') {
-    await writeAfterSafetyCopy(books, services, 'delete', startAfresh, stage(onStep, 0, 0.9));
+    await writeAfterSafetyCopy(books, services, 'delete', startAfresh, stage(onProgress, 0, 0.9));
   } else {
     await books.write(startAfresh);
     await Promise.all([eraseCopies(services.files), eraseSharedFiles(services.files)]).catch(

@@ -1,10 +1,5 @@
-import {
-  backedUpTables,
-  CLOSING_TEXT,
-  openingText,
-  type BackedUpTable,
-  type OnStep,
-} from '../../domain/backup/format';
+import { backedUpTables, CLOSING_TEXT, openingText, type BackedUpTable } from '../../domain/backup/format';
+import type { OnProgress } from '../../domain/csv/progress';
 import { sumOf } from '../../domain/collections';
 import type { Instant } from '../../domain/time/calendar';
 import type { AppFile, Files } from '../../services/files';
@@ -46,7 +41,7 @@ export async function writeBackup(
   reader: Reader,
   files: Files,
   { file, savedAt }: { file: AppFile; savedAt: Instant },
-  onStep?: OnStep,
+  onProgress?: OnProgress,
 ): Promise<void> {
   const total = sumOf(Object.values(await readCounts(reader)), (count) => count);
   let written = 0;
@@ -59,7 +54,7 @@ export async function writeBackup(
         await files.append(file, separator + lines.join(',\n'));
         separator = ',\n';
         written += lines.length;
-        await onStep?.(written / total);
+        await onProgress?.(written / total);
       });
     }
     await files.append(file, `\n]\n${CLOSING_TEXT}\n`);

@@ -31,8 +31,9 @@ function totalsBy<Item extends { amount: number }>(
 
 const totalOf = (items: { amount: number }[]): number => sumOf(items, ({ amount }) => amount);
 
-const isOldestFirst = (changes: { from: string | number }[]): boolean =>
-  changes.every(({ from }, index) => from >= (changes[index - 1]?.from ?? from));
+function isSortedBy<Item>(field: keyof Item, items: Item[]): boolean {
+  return items.every((item, index) => item[field] >= (items[index - 1] ?? item)[field]);
+}
 
 /**
  * What no single field shows, and what screens and totals rely on. Each rule holds after every write
@@ -46,11 +47,18 @@ export function consistencyRules({ projects, invoices, payments, allocations }: 
   const allocatedFrom = totalsBy(allocations, 'paymentId');
   const allocatedTo = totalsBy(allocations, 'invoiceId');
 
-  const onIssuedInvoice = rule<{ invoiceId: string | null }>(
-    'invoiceNotIssued',
-    'invoiceId',
-    ({ invoiceId }) => invoiceId === null || invoice(invoiceId)?.status === 'issued',
-  );
+  const invoiceLink: Rule<{ projectId: string; invoiceId: string | null }>[] = [
+    rule(
+      'invoiceNotIssued',
+      'invoiceId',
+      ({ invoiceId }) => !invoiceId || invoice(invoiceId)?.status === 'issued',
+    ),
+    rule(
+      'otherProject',
+      'invoiceId',
+      ({ invoiceId, projectId }) => !invoiceId || invoice(invoiceId)?.projectId === projectId,
+    ),
+  ];
 
   return {
     projects: [
@@ -66,18 +74,19 @@ export function consistencyRules({ projects, invoices, payments, allocations }: 
         'startDate',
         ({ billingModel, startDate }) => billingModel !== 'retainer' || startDate >= '1000',
       ),
-      rule('outOfOrder', 'hourlyRates', ({ hourlyRates }) => isOldestFirst(hourlyRates)),
-      rule('outOfOrder', 'monthlyFees', ({ monthlyFees }) => isOldestFirst(monthlyFees)),
+      rule('outOfOrder', 'hourlyRates', ({ hourlyRates }) => isSortedBy('from', hourlyRates)),
+      rule('outOfOrder', 'monthlyFees', ({ monthlyFees }) => isSortedBy('from', monthlyFees)),
+      rule('outOfOrder', 'statusChanges', ({ statusChanges }) => isSortedBy('on', statusChanges)),
     ],
     entries: [
       ({ startedAt, endedAt }) => {
         const problem = endedAt === null ? null : spanProblem({ start: startedAt, end: endedAt });
         return problem && { problem, field: 'endedAt' };
       },
-      onIssuedInvoice,
+      ...invoiceLink,
     ],
-    revisions: [onIssuedInvoice],
-    closedPeriods: [onIssuedInvoice],
+    revisions: invoiceLink,
+    closedPeriods: invoiceLink,
     invoices: [
       rule(
         'badField',
@@ -124,17 +133,12 @@ export function consistencyRules({ projects, invoices, payments, allocations }: 
       rule('overAllocated', 'settles', ({ id, settles }) => allocatedFrom(id) <= (settles ?? 0)),
     ],
     allocations: [
-      onIssuedInvoice,
       rule(
         'otherProject',
         'paymentId',
         ({ paymentId, projectId }) => payment(paymentId)?.projectId === projectId,
       ),
-      rule(
-        'otherProject',
-        'invoiceId',
-        ({ invoiceId, projectId }) => invoice(invoiceId)?.projectId === projectId,
-      ),
+      ...invoiceLink,
     ],
     manualRates: [rule('badField', 'quote', ({ base, quote }) => base !== quote)],
   };

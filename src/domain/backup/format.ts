@@ -19,9 +19,6 @@ export interface Backup {
   tables: Contents;
 }
 
-/** Awaited between the steps of long work, with the share that is done. Throwing ends the work. */
-export type OnStep = (done: number) => void | Promise<void>;
-
 /** The text before the tables. It names the format first, so that a file cut short is still recognised. */
 export function openingText(savedAt: Instant): string {
   const date = new Date(savedAt).toISOString();

@@ -46,11 +46,11 @@ export class BadBackup extends Refusal {
 const MAX_LABEL_LENGTH = 60;
 
 /** Points at a record by its place, counted from 1, and by the best name that it has. */
-export function wrongRecord(table: BackedUpTable, index: number, record: unknown, flaw: Flaw): BadBackup {
+export function wrongRecord(table: BackedUpTable, position: number, record: unknown, flaw: Flaw): BadBackup {
   const { name, title, number, id }: Record<string, unknown> = Object(record);
   const label = [name, title, number, id].find(
     (text): text is string => typeof text === 'string' && text !== '',
   );
-  const place = { table, position: index + 1, label: label?.slice(0, MAX_LABEL_LENGTH) ?? '' };
+  const place = { table, position, label: label?.slice(0, MAX_LABEL_LENGTH) ?? '' };
   return new BadBackup({ cause: 'wrongRecord', ...place, ...flaw });
 }

@@ -26,8 +26,8 @@ export function DeleteAllSheet({ start, onClose }: { start: StartWork; onClose: 
     onClose();
     void start(
       { label: t('backup.deleteAll.deleting'), failure: t('backup.deleteAll.failed') },
-      async (onStep) => {
-        const outcome = await deleteAllData(books, services, erase ? 'erase' : 'keep', onStep);
+      async (onProgress) => {
+        const outcome = await deleteAllData(books, services, erase ? 'erase' : 'keep', onProgress);
         notify(t(`backup.deleteAll.${outcome}`));
       },
     );

@@ -1,6 +1,7 @@
 import { exportBackup, isLastExportTooLarge } from '../../data/backup/exportBackup';
 import { useBooks } from '../../data/useLive';
-import { BACKUP_MIME_TYPE, type OnStep } from '../../domain/backup/format';
+import { BACKUP_MIME_TYPE } from '../../domain/backup/format';
+import type { OnProgress } from '../../domain/csv/progress';
 import { t } from '../../i18n/text';
 import type { AppFile } from '../../services/files';
 import type { Action } from '../../ui/Button';
@@ -14,9 +15,9 @@ export function useBackUp(start: StartWork): { save: Action; share: Action } {
   const { services } = useDevice();
   const { notify, confirm } = useFeedback();
 
-  const backUp = (send: (onStep: OnStep) => Promise<boolean>) => () =>
-    start({ label: t('backup.backingUp'), failure: t('backup.notSaved') }, async (onStep) => {
-      if (!(await send(onStep))) return;
+  const backUp = (send: (onProgress: OnProgress) => Promise<boolean>) => () =>
+    start({ label: t('backup.backingUp'), failure: t('backup.notSaved') }, async (onProgress) => {
+      if (!(await send(onProgress))) return;
       notify(t((await isLastExportTooLarge(services.files)) ? 'backup.savedTooLarge' : 'backup.saved'));
     });
 
@@ -32,10 +33,13 @@ export function useBackUp(start: StartWork): { save: Action; share: Action } {
   }
 
   return {
-    save: { label: t('backup.backUp'), onPress: backUp((onStep) => saveBackupCopy(books, services, onStep)) },
+    save: {
+      label: t('backup.backUp'),
+      onPress: backUp((onProgress) => saveBackupCopy(books, services, onProgress)),
+    },
     share: {
       label: t('backup.share'),
-      onPress: backUp((onStep) => exportBackup(books, services, shareAndAsk, onStep)),
+      onPress: backUp((onProgress) => exportBackup(books, services, shareAndAsk, onProgress)),
     },
   };
 }

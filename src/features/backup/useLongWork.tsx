@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Dialog, Portal } from 'react-native-paper';
-import type { OnStep } from '../../domain/backup/format';
+import type { OnProgress } from '../../domain/csv/progress';
 import { Progress } from '../../ui/notices';
 import { useAction } from '../../ui/useAction';
 
@@ -8,7 +8,7 @@ const DRAW_EVERY_MS = 100;
 
 export type StartWork = (
   words: { label: string; failure: string },
-  work: (onStep: OnStep) => Promise<unknown>,
+  work: (onProgress: OnProgress) => Promise<unknown>,
 ) => Promise<void>;
 
 /** Runs one job at a time. One that is not over at once covers the screen with its progress, until that reaches 1. */

@@ -44,13 +44,13 @@ export function useRestore(start: StartWork): Restore {
   const check = (source: BackupSource, readText: () => Promise<string | null>): Promise<void> =>
     start(
       { label: t('backup.restore.checking'), failure: t('backup.restore.unreadable') },
-      async (onStep) => {
+      async (onProgress) => {
         try {
           const text = await readText();
           if (text === null) return;
           setChecked({
             source,
-            preview: await readRestorePreview(books, await checkBackup(text, onStep), today),
+            preview: await readRestorePreview(books, await checkBackup(text, onProgress), today),
           });
         } catch (error) {
           if (!(error instanceof BadBackup)) throw error;
@@ -75,8 +75,8 @@ export function useRestore(start: StartWork): Restore {
     close();
     void start(
       { label: t('backup.restore.restoring'), failure: t('backup.restore.failed') },
-      async (onStep) => {
-        await restoreBackup(books, services, preview.backup, source, onStep);
+      async (onProgress) => {
+        await restoreBackup(books, services, preview.backup, source, onProgress);
         services.monitoring.breadcrumb('backup_restored');
         notify(t('backup.restore.done'));
         void attempt(() => offerToSkipUsedNumbers(preview));
