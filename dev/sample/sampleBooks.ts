@@ -29,7 +29,11 @@ export function sampleBooks(now: Instant, locale: DeviceLocale): MadeUpBooks {
   const chance = seededChance(7);
   const settings = firstSettings('EUR', 'DE');
   const made = new MadeUpBooks(
-    { ...settings, business: { ...settings.business, ...business } },
+    {
+      ...settings,
+      goalSeconds: [6, 6, 6, 6, 6, 0, 0].map((hours) => hours * 3600),
+      business: { ...settings.business, ...business },
+    },
     lineWording(formatFor(locale)),
   );
   made.records.platforms.push(...platforms);

@@ -12,6 +12,8 @@ interface Props {
   onClose: () => void;
   /** Fills the screen and leaves scrolling to its content, for a long list. */
   tall?: boolean;
+  /** For content with a list of its own. */
+  scrollsItself?: boolean;
   /** For `Row`s, which bring their own padding. */
   rows?: boolean;
   children: ReactNode;
@@ -21,7 +23,7 @@ interface Props {
  * A panel at the bottom of the screen, within reach of a thumb, open for as long as it is rendered.
  * Its content is drawn at the app's root, so navigation hooks belong in the component that renders it.
  */
-export function Sheet({ title, onClose, tall, rows, children }: Props): ReactNode {
+export function Sheet({ title, onClose, tall, scrollsItself = tall, rows, children }: Props): ReactNode {
   const backgroundColor = useTheme().colors.surface;
   const paddingBottom = useSafeAreaInsets().bottom + space.sm;
   return (
@@ -44,7 +46,7 @@ export function Sheet({ title, onClose, tall, rows, children }: Props): ReactNod
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          {tall ? (
+          {scrollsItself ? (
             children
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!rows && styles.padded}>

@@ -1,7 +1,7 @@
 import { nodeStorage } from '../../dev/server/nodeStorage';
 import type { Books } from '../../src/data/store/books';
 import { openBooks } from '../../src/data/store/openBooks';
-import type { RecordOf, Table } from '../../src/domain/records/tables';
+import { tableNames, type RecordOf, type Table } from '../../src/domain/records/tables';
 import type { DeviceLocale } from '../../src/services/locale';
 
 export const testLocale: DeviceLocale = {
@@ -26,4 +26,8 @@ export async function booksWith(records: Records = {}, file = ':memory:') {
   const books = await openBooks({ storage: nodeStorage(file), locale: { current: () => testLocale } });
   await addRecords(books, records);
   return books;
+}
+
+export function everythingIn(books: Books) {
+  return Promise.all(tableNames.map((table) => books.list(table, 'order by id')));
 }

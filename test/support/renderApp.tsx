@@ -45,3 +45,15 @@ export async function type(label: Name, text: string) {
   const field = (await screen.findAllByLabelText(label)).at(-1)!;
   await settle(() => fireEvent.changeText(field, text));
 }
+
+export async function openProject(name = 'Booking API') {
+  await tap('Projects', 'tab');
+  await tap(name);
+}
+
+/** Checks figures that are read out as a label and then an amount. */
+export async function expectFigures(figures: Record<string, string>) {
+  for (const [label, amount] of Object.entries(figures)) {
+    expect((await screen.findAllByLabelText(`${label} ${amount}`))[0]).toBeOnTheScreen();
+  }
+}

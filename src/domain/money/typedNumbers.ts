@@ -12,7 +12,7 @@ const grouped = /^[1-9]\d{0,2}([., ])(\d{3}\1)*\d{3}$|^[1-9]\d?([., ])(\d{2}\3)+
 function splitAtDecimalMark(text: string, decimalSeparator: string): [whole: string, decimals: string] {
   const [, before = '', mark = '', after = ''] = /^(.*)([.,])(\d*)$/.exec(text) ?? [];
   // Only a shape such as 1,234 reads both ways, and there the device's own separator decides.
-  const markGroups = grouped.test(text) && (before.includes(mark) || mark !== decimalSeparator);
+  const markGroups = before.includes(mark) || (grouped.test(text) && mark !== decimalSeparator);
   return mark === '' || markGroups ? [text, ''] : [before, after];
 }
 

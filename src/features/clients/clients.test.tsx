@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { aClient, aProject } from '../../../test/support/records';
 import { renderApp, tap, type } from '../../../test/support/renderApp';
 
 async function openNewClient() {
@@ -27,4 +28,21 @@ test('leaving an edited form asks first, and keeps the text', async () => {
   await tap('Keep editing');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Harbor');
+});
+
+test('e-mail and phone open the phone’s own apps, and a client with projects is not deleted', async () => {
+  const client = aClient({ email: 'a+b@harbor.example', phone: '+44 (0)117 496-0123' });
+  const { services } = await renderApp({ records: { clients: [client], projects: [aProject()] } });
+  await tap('Clients', 'tab');
+  await tap('Harbor Labs');
+  await tap('E-mail');
+  await tap('Phone');
+  expect(jest.mocked(services.links.open).mock.calls).toEqual([
+    ['mailto:a%2Bb@harbor.example'],
+    ['tel:+441174960123'],
+  ]);
+
+  await tap('More actions');
+  await tap('Delete client');
+  expect(screen.getByText('This client still has projects')).toBeOnTheScreen();
 });

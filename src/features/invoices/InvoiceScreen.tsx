@@ -6,7 +6,9 @@ import { unallocatedIn } from '../../domain/payments/ledger';
 import { t } from '../../i18n/text';
 import { ActionMenu } from '../../ui/ActionMenu';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { useDevice } from '../../ui/Device';
+import { Headline, Meter } from '../../ui/figures';
 import { Notice } from '../../ui/notices';
 import { Screen } from '../../ui/Screen';
 import { useAction } from '../../ui/useAction';
@@ -64,6 +66,16 @@ function OpenInvoiceScreen({ open, shareAtOnce }: { open: OpenInvoice; shareAtOn
         </>
       }
     >
+      {owedOn ? (
+        <Card>
+          <Headline
+            label={t('invoices.amountDue')}
+            value={device.format.money(listed.due, invoice.currency)}
+            tone={listed.standing === 'overdue' ? 'error' : 'plain'}
+          />
+          {listed.due < invoice.total && <Meter part={invoice.total - listed.due} whole={invoice.total} />}
+        </Card>
+      ) : null}
       {!projectId && <Notice tone="primary" text={t('invoices.detail.detached')} />}
       {owedOn && unallocated > 0 ? (
         <Notice

@@ -113,7 +113,7 @@ function Totals({
       <Headline
         minor={totals.length > 1}
         label={t(`invoices.list.totals.${figure}`)}
-        value={format.moneys(totals)}
+        value={format.moneys(totals, '\n')}
       />
     </Card>
   );

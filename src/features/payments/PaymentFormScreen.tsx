@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { readBilledProject } from '../../data/billing/billedProjects';
 import { readLedgerOf } from '../../data/billing/ledgers';
 import { deletePayment, savePayment } from '../../data/billing/payments';
@@ -13,19 +13,19 @@ import { t } from '../../i18n/text';
 import { Button } from '../../ui/Button';
 import { useDevice } from '../../ui/Device';
 import { DateField } from '../../ui/form/dateFields';
-import { FormScreen } from '../../ui/form/FormScreen';
+import { FormScreen, MoreOptions } from '../../ui/form/FormScreen';
 import { DecimalField } from '../../ui/form/numberFields';
 import { ChoiceField, PickerField } from '../../ui/form/pickedFields';
 import { TextField } from '../../ui/form/TextField';
-import { useEditForm, useValues } from '../../ui/form/useEditForm';
+import { useEditForm, useSuggestion, useValues } from '../../ui/form/useEditForm';
 import { useAppNavigation, type RouteProps, type Routes } from '../navigation';
 import {
   detailsOf,
   firstValues,
+  likelyKind,
   refundedOf,
   type PaymentContext,
   type PaymentFieldsProps,
-  type PaymentValues,
 } from './paymentValues';
 import { ReceiptFields } from './ReceiptFields';
 import { RefundFields, WriteOffField } from './reversalFields';
@@ -74,11 +74,14 @@ function PaymentForm({
   const { today, services } = useDevice();
   const form = useEditForm(firstValues(context, wanted, today));
   const { control } = form;
-  const { kind, currency, rateCurrency } = useValues(form);
+  const values = useValues(form);
+  const { kind, currency, rateCurrency } = values;
+  const [isKindChosen, setKindChosen] = useState(Boolean(stored) || !isReceipt(kind));
+  useSuggestion(form, 'kind', isKindChosen ? undefined : likelyKind(context, values));
   const refunded = stored ? refundedOf(context, stored.id) : 0;
   const Amounts = kind === 'refund' ? RefundFields : kind === 'writeOff' ? WriteOffField : ReceiptFields;
 
-  async function save(values: PaymentValues): Promise<void> {
+  async function save(): Promise<void> {
     await savePayment(
       books,
       { ...detailsOf(values), projectId: project.id, id: stored?.id },
@@ -106,6 +109,7 @@ function PaymentForm({
         chips
         control={control}
         name="kind"
+        onEdit={() => setKindChosen(true)}
         label={t('payments.form.kind')}
         options={kindsFor(context).map((value) => ({ value, label: t(`payments.kinds.${value}`) }))}
         hint={
@@ -117,18 +121,20 @@ function PaymentForm({
       <Amounts form={form} {...context} />
       {kind !== 'tip' && kind !== 'refund' && <InvoiceField form={form} {...context} />}
       <DateField control={control} name="receivedOn" label={t('common.fields.date')} required />
-      {currency !== rateCurrency && kind !== 'writeOff' && (
-        <DecimalField
-          control={control}
-          name="rateToReporting"
-          label={t('payments.form.ownRate', { currency })}
-          hint={t('payments.form.ownRateHint')}
-          suffix={rateCurrency}
-          decimals={10}
-          aboveZero
-        />
-      )}
       <TextField control={control} name="note" label={t('common.fields.note')} />
+      {currency !== rateCurrency && kind !== 'writeOff' && (
+        <MoreOptions control={control} fields={['rateToReporting']}>
+          <DecimalField
+            control={control}
+            name="rateToReporting"
+            label={t('payments.form.ownRate', { currency })}
+            hint={t('payments.form.ownRateHint')}
+            suffix={rateCurrency}
+            decimals={10}
+            aboveZero
+          />
+        </MoreOptions>
+      )}
       {stored && isReceipt(stored.kind) && refunded < stored.amount && (
         <Button
           emphasis="low"

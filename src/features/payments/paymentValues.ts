@@ -84,3 +84,12 @@ export function detailsOf({ amount, receive, ...values }: PaymentValues): Paymen
     rateToReporting: values.currency === values.rateCurrency ? null : values.rateToReporting,
   };
 }
+
+/** The type of a new payment, until the user picks one. */
+export function likelyKind({ project, ledger }: PaymentContext, values: PaymentValues): Payment['kind'] {
+  const settles = values.currency === project.currency ? values.amount : values.settles;
+  if (settles !== null && settles >= remainderOf(ledger) && ledger.earned > 0) return 'final';
+  return ledger.payments.length === 0 && (project.billingModel === 'fixed' || ledger.earned === 0)
+    ? 'deposit'
+    : 'partial';
+}

@@ -38,7 +38,7 @@ export const payments = {
     refundOf: 'Refund of',
     lockedByRefund: 'Fixed by its refund.',
     ownRate: 'Rate you got for 1 {{currency}}',
-    ownRateHint: 'Optional. Used in reports, in place of the reference rate.',
+    ownRateHint: 'Used in reports, in place of the reference rate.',
     refund: 'Refund this payment',
     delete: 'Delete payment',
     deleted: 'Payment deleted',

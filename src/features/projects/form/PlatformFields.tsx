@@ -14,7 +14,7 @@ import type { ProjectFieldsProps } from './projectValues';
 export function PlatformFields({ form, start }: ProjectFieldsProps): ReactNode {
   const { control } = form;
   const { format } = useDevice();
-  const chosenId = useWatch({ control, name: 'platformId' });
+  const [chosenId, percent] = useWatch({ control, name: ['platformId', 'commissionPct'] });
   const platforms = useLive(readPlatforms)?.filter(({ id, removed }) => !removed || id === chosenId) ?? [];
   const [adding, setAdding] = useState(false);
 
@@ -46,7 +46,11 @@ export function PlatformFields({ form, start }: ProjectFieldsProps): ReactNode {
           name="commissionPct"
           label={t('projects.form.commission')}
           placeholder="0"
-          hint={start.history.hasPayments ? t('projects.form.commissionHint') : undefined}
+          hint={
+            start.history.hasPayments && (percent ?? '0') !== start.project.commissionPct
+              ? t('projects.form.commissionHint')
+              : undefined
+          }
         />
       </Columns>
       {adding && <PlatformSheet onSaved={choose} onClose={() => setAdding(false)} />}
