@@ -28,6 +28,13 @@ export function Figure({ label, value, tone, strong }: FigureProps & { strong?: 
   );
 }
 
+/** A long amount is set smaller, so that it need not break in the middle. */
+function sizeFor(value: string, minor?: boolean): 'headline' | 'figure' | 'strong' {
+  const longest = Math.max(...value.split('\n').map((line) => line.length));
+  if (longest > (minor ? 10 : 18)) return 'strong';
+  return minor || longest > 13 ? 'figure' : 'headline';
+}
+
 /** A screen's main figure or, when `minor`, a tile's. */
 export function Headline({ label, value, tone, minor }: FigureProps & { minor?: boolean }): ReactNode {
   return (
@@ -35,7 +42,7 @@ export function Headline({ label, value, tone, minor }: FigureProps & { minor?: 
       <Text kind="small" tone="quiet">
         {label}
       </Text>
-      <Text kind={minor || value.length > 14 ? 'figure' : 'headline'} tone={tone}>
+      <Text kind={sizeFor(value, minor)} tone={tone}>
         {value}
       </Text>
     </View>

@@ -57,7 +57,7 @@ test('a done revision adds to a fixed price, and half the price is invoiced with
 test('a retainer bills each started month, and is invoiced with a discount', async ({ app }) => {
   await startProject(app, 'Retainer', 'Monthly fee', '500');
   await app.pick('Currency', 'EUR');
-  await app.pickDate('Start date', '2026-11-06');
+  await app.pickDate('Start date', '2026-11-06', 2);
   await expect(app.text(/Nov 6, 2026 · Dec 6, 2026 · Jan 6, 2027/)).toBeVisible();
   await app.tap('Save');
   await app.expectFigures({ Billed: '€1,500.00' });
@@ -104,7 +104,7 @@ test('hourly work is invoiced once under the next number, which cannot be used a
   const again = await app.download('Share');
   const [text] = await pdfPages(again.bytes);
   expect(again.name).toBe('INV-2027-7.pdf');
-  for (const part of [/0:46\s+48\.00\s+36\.80/, /VAT.*19%.*\$6\.99/, /Total\s+\$43\.79/])
+  for (const part of [/0:46 × 48\.00 = 36\.80/, /VAT.*19%.*\$6\.99/, /Total\s+\$43\.79/])
     expect(text).toMatch(part);
 
   await app.tap('Back');

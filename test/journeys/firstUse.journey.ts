@@ -48,7 +48,7 @@ test('from a new client to a shared PDF invoice, on the live dev server', async 
     /INV-2027-1/,
     /Juniper Studio/,
     /Harbor Labs/,
-    /2:30\s+40\.00\s+100\.00/,
+    /2:30 × 40\.00 = 100\.00/,
     /Total\s+\$100\.00/,
     /Amount due\s+\$50\.00/i,
   ])

@@ -107,10 +107,11 @@ export class AppInBrowser {
     await this.tap('OK');
   }
 
-  /** The date must be within two months of the one that the field holds. */
-  async pickDate(label: string, date: string) {
+  /** The calendar holds the months either side of the one shown, and `monthsBack` turns it further. */
+  async pickDate(label: string, date: string, monthsBack = 0) {
     const [year, month, day] = date.split('-').map(Number);
     const sheet = await this.openPicker(label);
+    for (let turned = 0; turned < monthsBack; turned++) await this.tap('Previous');
     await sheet
       .getByTestId(`react-native-paper-dates-day-${year}-${month! - 1}-${day}`)
       .dispatchEvent('click');

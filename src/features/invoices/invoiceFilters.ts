@@ -13,7 +13,7 @@ export function passes(invoice: ListedInvoice, filter: InvoiceFilter): boolean {
     case 'all':
       return true;
     case 'due':
-      return isOwed(invoice);
+      return isOwed(invoice) && invoice.standing !== 'overdue';
     case 'overdue':
       return isOwed(invoice) && invoice.standing === 'overdue';
     case 'paid':

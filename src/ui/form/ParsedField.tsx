@@ -7,7 +7,9 @@ import { InputBox } from './boxes';
 import { useField, type FieldProps } from './useField';
 
 export interface ParsedFieldProps<Values extends FieldValues, Value>
-  extends FieldProps<Values, Value | null>, Pick<TextInputProps, 'autoFocus' | 'placeholder' | 'inputMode'> {
+  extends
+    FieldProps<Values, Value | null>,
+    Pick<TextInputProps, 'autoFocus' | 'autoCapitalize' | 'autoCorrect' | 'placeholder' | 'inputMode'> {
   /** The unit. When it changes, the text is read again, so 100 dollars become 100 yen and not 10,000. */
   suffix?: string;
   /** Hears what the user typed, but not what the form sets. */
