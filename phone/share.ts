@@ -15,13 +15,17 @@ export const share: Share = {
   },
 };
 
+/** Where in the cache invoices, exports and backups are put to be shared. Libraries keep their own files there too. */
+const outboxes = { '': '.pdf', export: '.csv', backup: '.json' };
+
 /** The receiving app may read a file long after the sheet has closed, so it is removed at a later launch. */
 export async function clearSharedFiles(): Promise<void> {
-  try {
-    for (const { name, path, mtime } of await readDir(CachesDirectoryPath)) {
-      if (/\.(pdf|csv|json)$/.test(name) && Date.now() - Number(mtime) > DAY_MS) await unlink(path);
-    }
-  } catch {
-    // What is left goes at the next launch, or when the system empties the cache.
-  }
+  // A folder may be missing. Whatever else is left goes next time, or when the system empties the cache.
+  await Promise.allSettled(
+    Object.entries(outboxes).map(async ([folder, ending]) => {
+      for (const { path, mtime } of await readDir(`${CachesDirectoryPath}/${folder}`)) {
+        if (path.endsWith(ending) && Date.now() - Number(mtime) > DAY_MS) await unlink(path);
+      }
+    }),
+  );
 }

@@ -1,5 +1,6 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { HomeScreenPreview } from './HomeScreenPreview';
+import { SampleBooks } from './SampleBooks';
 
 /** The width from which page.css shows the panel. */
 const wideWindow = matchMedia('(min-width: 780px)');
@@ -15,6 +16,7 @@ export function Panel(): ReactNode {
     <>
       <h2>Freelancer Tracker</h2>
       <p>The phone app’s own screens, on a real SQLite file. Sharing or saving a file downloads it.</p>
+      <SampleBooks />
       {onView && <HomeScreenPreview />}
     </>
   );

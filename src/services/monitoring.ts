@@ -1,7 +1,7 @@
 import type { ScrubbedError } from '../domain/scrubbedError';
 
 /** A closed list with no payload, so that no name or amount can leave the device. */
-export type Breadcrumb =
+type Breadcrumb =
   | 'timer_started'
   | 'timer_stopped'
   | 'payment_recorded'

@@ -1,7 +1,7 @@
 import type { AppFile } from './files';
 
 /** In points. */
-export interface PageSize {
+interface PageSize {
   width: number;
   height: number;
   margin: number;

@@ -1,6 +1,6 @@
 import type { AppFile } from './files';
 
-export type PickedFile = { name: string; tooLarge: false; text: string } | { name: string; tooLarge: true };
+type PickedFile = { name: string; tooLarge: false; text: string } | { name: string; tooLarge: true };
 
 /** The system's choosers. Cancelling gives null or false, and a failure rejects. */
 export interface Pickers {

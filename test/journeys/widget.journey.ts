@@ -57,12 +57,23 @@ test('the widget’s link opens Today from a cold start, and asks before leaving
   await expect(todayTabOn(page)).toBeVisible();
 });
 
-test('a notification’s Stop ends the timer, and the widget goes idle', async ({ app, page }) => {
+test('the widget follows the latest timer, and notifications’ Stop buttons leave it idle', async ({
+  app,
+  page,
+}) => {
   await app.open({ records });
   await page.clock.setFixedTime(at('2027-01-07T15:00'));
-  const shade = page.getByRole('region', { name: 'Notifications' });
-  await shade.getByRole('button', { name: 'Stop' }).click();
+  await app.tap('Start timer');
+  await page.getByRole('dialog').getByRole('button', { name: 'Brand film' }).click();
+  await expect(widgetOn(page)).toHaveAccessibleName('Brand film 0:00:00 +1 more running 4:00 today 50%');
 
+  const stopButtons = page
+    .getByRole('region', { name: 'Notifications' })
+    .getByRole('button', { name: 'Stop' });
+  await stopButtons.last().click();
+  await expect(widgetOn(page)).toHaveAccessibleName('Booking API 3:00:00 4:00 today 50%');
+  await expect(app.button('Stop Brand film')).toBeHidden();
+  await stopButtons.click();
   await expect(widgetOn(page)).toHaveAccessibleName('No timer running Tap to start one 4:00 today 50%');
-  await expect(shade).toBeHidden();
+  await expect(stopButtons).toHaveCount(0);
 });

@@ -22,7 +22,7 @@ export const phone = {
   },
   crashed: {
     title: 'Something went wrong',
-    message: 'Everything you had saved is safe, and your timers are still running.',
+    message: 'Everything you had saved is safe, and no timer was stopped.',
     back: 'Back to Today',
     backUp: 'Back up now',
     saved: 'Backup saved.',

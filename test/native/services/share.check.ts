@@ -1,4 +1,4 @@
-import { readdirSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, utimesSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { clearSharedFiles, share } from '../../../phone/share';
 import { folders, native } from './nativeModules';
@@ -28,11 +28,14 @@ test('a file outside the cache is refused', async () => {
 });
 
 test('a launch removes shared files that are over a day old, and nothing else', async () => {
-  for (const name of ['fresh.pdf', 'old.pdf', 'old.lock']) writeFileSync(`${folders.cache}/${name}`, '');
-  for (const name of ['old.pdf', 'old.lock']) utimesSync(`${folders.cache}/${name}`, 1, 1);
+  const names = ['fresh.pdf', 'old.pdf', 'export/old.csv', 'a-library.json'];
+  mkdirSync(`${folders.cache}/export`);
+  for (const name of names) writeFileSync(`${folders.cache}/${name}`, '');
+  for (const name of names.slice(1)) utimesSync(`${folders.cache}/${name}`, 1, 1);
   await clearSharedFiles();
-  expect(readdirSync(folders.cache)).toEqual(['fresh.pdf', 'old.lock']);
 
-  rmSync(folders.cache, { recursive: true });
-  await expect(clearSharedFiles()).resolves.toBeUndefined();
+  expect(names.filter((name) => existsSync(`${folders.cache}/${name}`))).toEqual([
+    'fresh.pdf',
+    'a-library.json',
+  ]);
 });
