@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 export const ANDROID = 'android/app/src/main';
 export const KOTLIN = `${ANDROID}/java/com/freelancertracker`;
@@ -16,9 +16,15 @@ export function run(program: string, args: string[], input = '') {
   }
 }
 
-const projectFiles = run('git', ['ls-files', '--cached', '--others', '--exclude-standard'])
-  .split('\n')
-  .filter(existsSync);
+const builtFolders = ['build', 'Pods', '.gradle', '.kotlin', '.cxx', 'xcuserdata'];
+
+function filesIn(folder: string): string[] {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !builtFolders.includes(name))
+    .flatMap((item) => (item.isDirectory() ? filesIn(`${folder}/${item.name}`) : `${folder}/${item.name}`));
+}
+
+const projectFiles = ['android', 'ios', 'phone', '.github'].flatMap(filesIn);
 
 /** Replaces text in a file. With no text named, the file is deleted. */
 export type Breakage = [file: string, text?: string | RegExp, replacement?: string];
