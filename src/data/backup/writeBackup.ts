@@ -1,4 +1,4 @@
-import { backedUpTables, CLOSING_TEXT, openingText, type BackedUpTable } from '../../domain/backup/format';
+import { backedUpTables, CLOSING_TEXT, openingText, recordText, type BackedUpTable } from '../../domain/backup/format';
 import type { OnProgress } from '../../domain/csv/progress';
 import { sumOf } from '../../domain/collections';
 import type { Instant } from '../../domain/time/calendar';
@@ -26,7 +26,7 @@ async function forEachPage(
     );
     const last = rows.at(-1);
     if (!last) return;
-    const lines = rows.map((row) => JSON.stringify(toRecord(table, row)));
+    const lines = rows.map((row) => recordText(toRecord(table, row)));
     await onPage(lines);
     after = last._place;
     limit = Math.ceil(rows.length * Math.min(4, PAGE_CHARACTERS / sumOf(lines, (line) => line.length)));

@@ -25,5 +25,11 @@ export function openingText(savedAt: Instant): string {
   return `{"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"savedAt":"${date}","tables":{`;
 }
 
+/** JSON in plain ASCII: one other character would double the memory that the whole file takes when it is read. */
+export function recordText(record: object): string {
+  const escaped = (character: string): string => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  return JSON.stringify(record).replace(/[^ -~]/g, escaped);
+}
+
 /** The text after the tables, which tells a damaged file from one that was cut short. */
 export const CLOSING_TEXT = '},"complete":true}';
