@@ -7,7 +7,7 @@ let good: string;
 
 beforeAll(async () => {
   const books = await booksWith({
-    clients: [aClient(), aClient({ id: 'other' })],
+    clients: [aClient(), aClient({ id: 'other', name: 'Estúdio 工房 🎨' })],
     projects: [
       aProject(),
       aProject({ id: 'part', parentId: 'project' }),
@@ -59,6 +59,11 @@ test.each([
 ])('%s makes no difference', async (_, text) => {
   expect(await checkBackup(text())).toEqual(await checkBackup(good));
   expect(await problemOf(text().slice(0, -40))).toEqual({ cause: 'cutShort' });
+});
+
+test('a backup is plain ASCII, and other characters come back whole', async () => {
+  expect(good).toMatch(/^[ -~\n]+$/);
+  expect((await checkBackup(good)).tables.clients[1].name).toBe('Estúdio 工房 🎨');
 });
 
 test('a file cut at any point is called cut short', async () => {

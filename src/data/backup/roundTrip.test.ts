@@ -96,6 +96,13 @@ const mutations = {
   valueFromElsewhere: editingJson((parent, key, other) => (parent[key] = other)),
 };
 
+/** SQLite gives half a character back as replacement marks, so the two count as the same. */
+function tablesIn(text: string) {
+  const mended = (_: string, value: unknown) =>
+    typeof value === 'string' ? value.toWellFormed().replace(/\ufffd+/g, '?') : value;
+  return JSON.parse(text, mended).tables;
+}
+
 test('a mutated backup is restored whole, or refused with nothing changed', async () => {
   const services = testServices();
   const [present, ...others] = fc.sample(randomBooks, 4);
@@ -112,7 +119,7 @@ test('a mutated backup is restored whole, or refused with nothing changed', asyn
       anywhere,
       anywhere,
       async (which, mutation, at, choice) => {
-        const text = Buffer.from(mutations[mutation](texts[which], at, choice)).toString();
+        const text = mutations[mutation](texts[which], at, choice);
         const before = await everyRow(books);
 
         const refusal = await restoreText(books, text, services).catch((error) => error);
@@ -122,7 +129,7 @@ test('a mutated backup is restored whole, or refused with nothing changed', asyn
           expect(refusal).toBeInstanceOf(BadBackup);
           expect(await everyRow(books)).toEqual(before);
         } else {
-          expect(JSON.parse(await backupOf(books, services)).tables).toEqual(JSON.parse(text).tables);
+          expect(tablesIn(await backupOf(books, services))).toEqual(tablesIn(text));
           expect(JSON.stringify(await everyTotal(books))).not.toContain(':null');
         }
       },

@@ -1,4 +1,10 @@
-import { backedUpTables, CLOSING_TEXT, openingText, recordText, type BackedUpTable } from '../../domain/backup/format';
+import {
+  backedUpTables,
+  CLOSING_TEXT,
+  openingText,
+  recordText,
+  type BackedUpTable,
+} from '../../domain/backup/format';
 import type { OnProgress } from '../../domain/csv/progress';
 import { sumOf } from '../../domain/collections';
 import type { Instant } from '../../domain/time/calendar';

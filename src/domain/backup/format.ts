@@ -27,7 +27,8 @@ export function openingText(savedAt: Instant): string {
 
 /** JSON in plain ASCII: one other character would double the memory that the whole file takes when it is read. */
 export function recordText(record: object): string {
-  const escaped = (character: string): string => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  const escaped = (character: string): string =>
+    `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
   return JSON.stringify(record).replace(/[^ -~]/g, escaped);
 }
 
