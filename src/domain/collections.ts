@@ -14,6 +14,18 @@ export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) =
   return groups;
 }
 
+/** Returns a lookup by key that groups each array once and caches the groups. The arrays must be immutable. */
+export function createGroupLookup<Item>(
+  getKey: (item: Item) => string | null,
+): (items: readonly Item[], key: string) => Item[] {
+  const groupsByArray = new WeakMap<readonly Item[], Map<string | null, Item[]>>();
+  return (items, key) => {
+    const groups = groupsByArray.get(items) ?? groupBy(items, getKey);
+    groupsByArray.set(items, groups);
+    return groups.get(key) ?? [];
+  };
+}
+
 export function chunksOf<Item>(items: readonly Item[], size: number): Item[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),

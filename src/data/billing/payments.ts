@@ -2,17 +2,16 @@ import type { Ledger } from '../../domain/payments/ledger';
 import {
   withoutPayment,
   withPayment,
-  withReceivedApplied,
+  applyUnallocatedPayments,
   withRestoredPayment,
 } from '../../domain/payments/ledgerChanges';
 import { paymentFrom, type PaymentDetails } from '../../domain/payments/paymentDetails';
-import type { Payment } from '../../domain/records/payment';
+import { isReceipt, type Payment } from '../../domain/records/payment';
 import type { Instant, PlainDate } from '../../domain/time/calendar';
 import type { Books } from '../store/books';
 import { newId } from '../store/transaction';
 import type { Undo } from '../undo';
-import { readBilledProject } from './billedProjects';
-import { prepareLedger, readLedger, readLedgerOf } from './ledgers';
+import { prepareLedger, readLedger, readPartialLedger } from './ledgers';
 
 /** Adds a payment or, given its id, corrects one. Resolves with the id. */
 export function savePayment(
@@ -21,9 +20,11 @@ export function savePayment(
   { now, today }: { now: Instant; today: PlainDate },
 ): Promise<string> {
   return books.write(async (transaction) => {
-    const billed = await readBilledProject(transaction, projectId, today);
-    const ledger = await readLedgerOf(transaction, billed);
-    const payment = paymentFrom(details, { id, now }, billed.project, ledger);
+    const project = await transaction.get('projects', projectId);
+    const partialLedger = await readPartialLedger(transaction, project, id);
+    const hasOnlyReceipts = [details, ...partialLedger.payments].every(({ kind }) => isReceipt(kind));
+    const ledger = hasOnlyReceipts ? partialLedger : await readLedger(transaction, projectId, today);
+    const payment = paymentFrom(details, { id, now }, project, ledger);
     prepareLedger(transaction, ledger, withPayment(ledger, payment, details.invoiceId));
     return id;
   });
@@ -61,5 +62,5 @@ export async function applyReceived(
   invoiceId: string,
   today: PlainDate,
 ): Promise<void> {
-  await changeLedger(books, projectId, today, (ledger) => withReceivedApplied(ledger, invoiceId));
+  await changeLedger(books, projectId, today, (ledger) => applyUnallocatedPayments(ledger, invoiceId));
 }

@@ -2,7 +2,7 @@ import { balanceOf, standingOf, type InvoiceBalance, type Standing } from '../..
 import type { Ledger } from '../../domain/payments/ledger';
 import type { Invoice, InvoiceDocument } from '../../domain/records/invoice';
 import type { PlainDate } from '../../domain/time/calendar';
-import { readLedger } from '../billing/ledgers';
+import { readLedger, ALLOCATED_AMOUNT_SQL } from '../billing/ledgers';
 import type { SqlValue } from '../store/columns';
 import type { Reader } from '../store/reader';
 
@@ -28,8 +28,6 @@ type Row = Omit<ListedInvoice, 'standing' | 'due' | 'paid'> & {
   document: string | null;
 };
 
-const SETTLED = '(select total(amount) from allocations where invoiceId = invoices.id)';
-
 async function readListed(
   reader: Reader,
   today: PlainDate,
@@ -41,7 +39,7 @@ async function readListed(
     `select invoices.id, projectId, invoices.status, number, issueDate, dueDate, invoices.currency, preTax, total,
        clients.name as clientName, projects.name as projectName, detached,
        case when projectId is null then document end as document,
-       ${SETTLED} as settled,
+       ${ALLOCATED_AMOUNT_SQL} as settled,
        (select total(allocations.amount) from allocations cross join payments on payments.id = paymentId
          where invoiceId = invoices.id and kind = 'writeOff') as writtenOff
      from invoices left join projects on projects.id = projectId left join clients on clients.id = clientId
@@ -74,7 +72,7 @@ export function readUnpaidInvoices(reader: Reader, today: PlainDate): Promise<Li
   return readListed(
     reader,
     today,
-    `invoices.status = 'issued' and projectId is not null and total > ${SETTLED}`,
+    `invoices.status = 'issued' and projectId is not null and total > ${ALLOCATED_AMOUNT_SQL}`,
     [],
   );
 }

@@ -1,7 +1,7 @@
 import { daysOf } from '../../domain/billing/retainer';
 import { sumOf } from '../../domain/collections';
 import { scale, type Minor } from '../../domain/money/exact';
-import { dueOn, type Ledger } from '../../domain/payments/ledger';
+import { getAmountDue, type Ledger } from '../../domain/payments/ledger';
 import { takingsOf, type Takings } from '../../domain/payments/takings';
 import { tallyOf, type RevisionTally } from '../../domain/projects/revisionTally';
 import { spanOfDates, type PlainDate, type Span } from '../../domain/time/calendar';
@@ -85,6 +85,6 @@ export async function readOverview(
       ? await readSecondsIn(reader, projectId, spanOfDates(daysOf(current), zone))
       : null,
     invoiceCount,
-    dueOnInvoices: sumOf(ledger.invoices, (invoice) => dueOn(ledger, invoice)),
+    dueOnInvoices: sumOf(ledger.invoices, (invoice) => getAmountDue(ledger, invoice)),
   };
 }

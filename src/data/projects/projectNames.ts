@@ -16,7 +16,7 @@ export function readProjectNames(reader: Reader): Promise<NamedProject[]> {
   return reader.rows(
     `select id, name, color, status, clientId, parentId,
        (select name from clients where clients.id = clientId) as clientName,
-       id in (select projectId from entries where endedAt is null) as running
+       id in (select projectId from entries indexed by entries_running where endedAt is null) as running
      from projects
      order by status != 'active',
        coalesce((select max(startedAt) from entries where projectId = projects.id), createdAt) desc`,

@@ -26,9 +26,9 @@ export const indexes: Partial<Record<Table, Record<string, Index>>> = {
   closedPeriods: { once: { on: 'projectId, startsOn', unique: true } },
   invoices: {
     number: { on: 'numberKey', unique: true },
-    byProject: { on: 'projectId, status, preTax, slice' },
+    byProject: { on: 'projectId, status, preTax, slice, total, id' },
   },
-  payments: { byProject: { on: 'projectId, receivedOn' }, byDate: { on: 'receivedOn' } },
+  payments: { byProject: { on: 'projectId, createdAt' }, byDate: { on: 'receivedOn' } },
   allocations: {
     byProject: { on: 'projectId' },
     byInvoice: { on: 'invoiceId, amount' },

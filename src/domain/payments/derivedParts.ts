@@ -1,7 +1,7 @@
 import { scale, type Minor } from '../money/exact';
 import type { Payment } from '../records/payment';
 import { groupBy } from '../collections';
-import { allocatedOf, owedOn, preTaxOf, purposeOf, type Ledger } from './ledger';
+import { getAllocatedAmount, owedOn, preTaxOf, purposeOf, type Ledger } from './ledger';
 
 /**
  * The part of `sum` that falls between two points of a whole. Rounding the running total, and not each
@@ -13,7 +13,9 @@ function partBetween(sum: Minor, from: Minor, to: Minor, whole: Minor): Minor {
 
 function withTaxParts(ledger: Ledger): Payment[] {
   const sharesByPayment = groupBy(ledger.shares, ({ paymentId }) => paymentId);
-  const invoices = new Map(ledger.invoices.map((invoice) => [invoice.id, { ...invoice, covered: 0 }]));
+  const invoices = new Map(
+    ledger.invoices.map((invoice) => [invoice.id, { ...invoice, covered: invoice.previouslyAllocated ?? 0 }]),
+  );
   return ledger.payments.map((payment) => {
     let settlesTax = 0;
     for (const { invoiceId, amount } of sharesByPayment.get(payment.id) ?? []) {
@@ -68,7 +70,7 @@ export function withDerivedParts(ledger: Ledger, before: Ledger): Ledger {
     if (!original) return payment;
     const refundedBefore = refunded.get(original.id) ?? 0;
     refunded.set(original.id, refundedBefore + payment.amount);
-    const refund = reversing(original, allocatedOf(ledger, original), refundedBefore, payment);
+    const refund = reversing(original, getAllocatedAmount(ledger, original), refundedBefore, payment);
     return {
       ...refund,
       credit: purposeOf(ledger, refund) === 'work' ? Math.min(refund.credit, 0 - preTaxOf(refund)) : 0,

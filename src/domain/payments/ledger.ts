@@ -1,11 +1,15 @@
-import { sumOf } from '../collections';
+import { createGroupLookup, sumOf } from '../collections';
 import type { InvoiceBalance } from '../invoicing/standing';
 import type { Minor } from '../money/exact';
 import type { Invoice } from '../records/invoice';
 import type { Allocation, Payment } from '../records/payment';
 import type { PlainDate } from '../time/calendar';
 
-export type Receivable = Pick<Invoice, 'id' | 'number' | 'preTax' | 'total'>;
+export interface Receivable extends Pick<Invoice, 'id' | 'number' | 'preTax' | 'total'> {
+  /** Set in a partial ledger: the amount allocated by the older payments that were not loaded. */
+  previouslyAllocated?: Minor;
+}
+
 export type Share = Pick<Allocation, 'paymentId' | 'invoiceId' | 'amount'>;
 
 /** One project's issued invoices and payments, and which pays which. */
@@ -14,31 +18,35 @@ export interface Ledger {
   earned: Minor;
   settledThrough: PlainDate | null;
   /** Oldest first. */
-  invoices: Receivable[];
+  invoices: readonly Receivable[];
   /** In the order they were recorded. */
-  payments: Payment[];
-  shares: Share[];
+  payments: readonly Payment[];
+  shares: readonly Share[];
 }
 
-export function dueOn({ shares }: Ledger, invoice: Receivable): Minor {
-  return invoice.total - sumOf(shares, ({ invoiceId, amount }) => (invoiceId === invoice.id ? amount : 0));
+const getSharesByInvoiceId = createGroupLookup<Share>(({ invoiceId }) => invoiceId);
+const getSharesByPaymentId = createGroupLookup<Share>(({ paymentId }) => paymentId);
+const getRefundsByPaymentId = createGroupLookup<Payment>(({ refundOf }) => refundOf);
+
+export function getAmountDue({ shares }: Ledger, { id, total, previouslyAllocated = 0 }: Receivable): Minor {
+  return total - previouslyAllocated - sumOf(getSharesByInvoiceId(shares, id), ({ amount }) => amount);
 }
 
-export function allocatedOf({ shares }: Ledger, payment: Payment): Minor {
-  return sumOf(shares, ({ paymentId, amount }) => (paymentId === payment.id ? amount : 0));
+export function getAllocatedAmount({ shares }: Ledger, payment: Payment): Minor {
+  return sumOf(getSharesByPaymentId(shares, payment.id), ({ amount }) => amount);
 }
 
-export function refundsOf({ payments }: Ledger, paymentId: string): Payment[] {
-  return payments.filter(({ refundOf }) => refundOf === paymentId);
+export function getRefunds({ payments }: Ledger, paymentId: string): Payment[] {
+  return getRefundsByPaymentId(payments, paymentId);
 }
 
-export type Purpose = 'work' | 'tip' | 'history' | 'writeOff';
+type Purpose = 'work' | 'tip' | 'history' | 'writeOff';
 
 /** What the money was for. Only `work` settles anything. A refund has the purpose of what it returns. */
 export function purposeOf(ledger: Ledger, payment: Payment): Purpose {
   const source = (payment.refundOf && ledger.payments.find(({ id }) => id === payment.refundOf)) || payment;
   if (source.kind === 'tip' || source.kind === 'writeOff') return source.kind;
-  return source.receivedOn <= (ledger.settledThrough ?? '') && allocatedOf(ledger, source) === 0
+  return source.receivedOn <= (ledger.settledThrough ?? '') && getAllocatedAmount(ledger, source) === 0
     ? 'history'
     : 'work';
 }
@@ -64,8 +72,8 @@ export function owedOn(ledger: Ledger): Minor {
 /** The part of a payment or write-off that no invoice has taken and no refund has returned. */
 export function unallocatedOf(ledger: Ledger, payment: Payment): Minor {
   if (payment.kind === 'refund' || ['tip', 'history'].includes(purposeOf(ledger, payment))) return 0;
-  const refunded = sumOf(refundsOf(ledger, payment.id), ({ settles }) => settles ?? 0);
-  return Math.max(0, (payment.settles ?? 0) - allocatedOf(ledger, payment) - refunded);
+  const refunded = sumOf(getRefunds(ledger, payment.id), ({ settles }) => settles ?? 0);
+  return Math.max(0, (payment.settles ?? 0) - getAllocatedAmount(ledger, payment) - refunded);
 }
 
 /** Money and write-offs that could still go towards an invoice. */
@@ -78,6 +86,6 @@ export function balanceOn(ledger: Ledger, invoice: Receivable): InvoiceBalance {
   const writtenOff = sumOf(ledger.shares, ({ invoiceId, paymentId, amount }) =>
     invoiceId === invoice.id && writeOffs.has(paymentId) ? amount : 0,
   );
-  const due = dueOn(ledger, invoice);
+  const due = getAmountDue(ledger, invoice);
   return { paid: invoice.total - due - writtenOff, writtenOff, due };
 }

@@ -4,10 +4,10 @@ import { isReceipt, type Payment } from '../records/payment';
 import { Refusal } from '../refusal';
 import { withDerivedParts } from './derivedParts';
 import {
-  allocatedOf,
-  dueOn,
+  getAllocatedAmount,
+  getAmountDue,
   owedOn,
-  refundsOf,
+  getRefunds,
   unallocatedOf,
   type Ledger,
   type Receivable,
@@ -19,7 +19,7 @@ function spread(ledger: Ledger, paymentId: string, money: Minor, invoices: reado
   const shares: Share[] = [];
   let left = money;
   for (const invoice of invoices) {
-    const amount = Math.min(left, dueOn(ledger, invoice));
+    const amount = Math.min(left, getAmountDue(ledger, invoice));
     if (amount > 0) shares.push({ paymentId, invoiceId: invoice.id, amount });
     left -= amount;
   }
@@ -31,7 +31,7 @@ export function invoicePaidBy({ shares }: Ledger, paymentId: string): string | n
   return shares.find((share) => share.paymentId === paymentId)?.invoiceId ?? null;
 }
 
-function sharesAfterSaving(ledger: Ledger, payment: Payment, invoiceId: string | null): Share[] {
+function sharesAfterSaving(ledger: Ledger, payment: Payment, invoiceId: string | null): readonly Share[] {
   const others = { ...ledger, shares: ledger.shares.filter(({ paymentId }) => paymentId !== payment.id) };
   const chosen = ledger.invoices.find(({ id }) => id === invoiceId);
   if (!chosen || payment.kind === 'tip' || payment.kind === 'refund') return others.shares;
@@ -54,14 +54,14 @@ export function withPayment(ledger: Ledger, payment: Payment, invoiceId: string 
   );
   if (!original) throw new Refusal('recordGone');
   const refundable = isReceipt(original.kind) ? original.amount : 0;
-  if (sumOf(refundsOf(changed, original.id), ({ amount }) => amount) > refundable)
+  if (sumOf(getRefunds(changed, original.id), ({ amount }) => amount) > refundable)
     throw new Refusal('refundTooLarge');
   if (payment.commission > payment.amount) throw new Refusal('commissionTooLarge');
 
   const after = withDerivedParts(changed, ledger);
   const saved = after.payments.find(({ id }) => id === payment.id);
   const grew = payment.amount > (ledger.payments.find(({ id }) => id === payment.id)?.amount ?? 0);
-  if (saved?.kind === 'writeOff' && grew && allocatedOf(after, saved) < saved.amount) {
+  if (saved?.kind === 'writeOff' && grew && getAllocatedAmount(after, saved) < saved.amount) {
     if (saved.credit > owedOn(withoutPayment(ledger, saved.id))) throw new Refusal('writeOffTooLarge');
   }
   return after;
@@ -96,13 +96,19 @@ export function withRestoredPayment(ledger: Ledger, earlier: Ledger, paymentId: 
 }
 
 /** Puts money that has paid no invoice yet towards this one, oldest first. */
-export function withReceivedApplied(ledger: Ledger, invoiceId: string): Ledger {
-  const invoices = ledger.invoices.filter(({ id }) => id === invoiceId);
-  const applied = { ...ledger, shares: [...ledger.shares] };
+export function applyUnallocatedPayments(ledger: Ledger, invoiceId: string): Ledger {
+  const invoice = ledger.invoices.find(({ id }) => id === invoiceId);
+  if (!invoice) return ledger;
+  let amountDue = getAmountDue(ledger, invoice);
+  const newShares: Share[] = [];
   for (const payment of ledger.payments) {
-    applied.shares.push(...spread(applied, payment.id, unallocatedOf(ledger, payment), invoices));
+    const amount = Math.min(amountDue, unallocatedOf(ledger, payment));
+    if (amount <= 0) continue;
+    newShares.push({ paymentId: payment.id, invoiceId, amount });
+    amountDue -= amount;
   }
-  return withDerivedParts({ ...applied, shares: merged(applied.shares) }, ledger);
+  if (newShares.length === 0) return ledger;
+  return withDerivedParts({ ...ledger, shares: merged([...ledger.shares, ...newShares]) }, ledger);
 }
 
 /** One share for each payment and invoice. */
@@ -117,7 +123,7 @@ function merged(shares: readonly Share[]): Share[] {
 
 export function withInvoice(ledger: Ledger, invoice: Receivable, useReceived: boolean): Ledger {
   const added = { ...ledger, invoices: [...ledger.invoices, invoice] };
-  return useReceived ? withReceivedApplied(added, invoice.id) : added;
+  return useReceived ? applyUnallocatedPayments(added, invoice.id) : added;
 }
 
 /** Releases an invoice's payments. A write-off sheds that invoice's tax, which nobody owes any longer. */

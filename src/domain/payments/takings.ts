@@ -1,7 +1,7 @@
 import { sumOf } from '../collections';
 import { scale, type Minor } from '../money/exact';
 import { incomeOf } from '../money/income';
-import { dueOn, owedOn, purposeOf, receivedFor, type Ledger, type Receivable } from './ledger';
+import { getAmountDue, owedOn, purposeOf, receivedFor, type Ledger, type Receivable } from './ledger';
 
 /** What a project has brought in, in its own currency. */
 export interface Takings {
@@ -43,8 +43,8 @@ export function preTaxDue({ preTax, total }: Pick<Receivable, 'preTax' | 'total'
 
 /** What it would take to close the project: all that is due on invoices, tax included, and the rest of what is owed. */
 export function remainderOf(ledger: Ledger): Minor {
-  const due = sumOf(ledger.invoices, (invoice) => dueOn(ledger, invoice));
-  const duePreTax = sumOf(ledger.invoices, (invoice) => preTaxDue(invoice, dueOn(ledger, invoice)));
+  const due = sumOf(ledger.invoices, (invoice) => getAmountDue(ledger, invoice));
+  const duePreTax = sumOf(ledger.invoices, (invoice) => preTaxDue(invoice, getAmountDue(ledger, invoice)));
   return due + Math.max(0, owedOn(ledger) - duePreTax);
 }
 

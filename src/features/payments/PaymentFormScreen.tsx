@@ -5,7 +5,7 @@ import { deletePayment, savePayment } from '../../data/billing/payments';
 import { readSettings } from '../../data/settings';
 import type { Reader } from '../../data/store/reader';
 import { useBooks, useFirst } from '../../data/useLive';
-import { dueOn } from '../../domain/payments/ledger';
+import { getAmountDue } from '../../domain/payments/ledger';
 import { withoutPayment } from '../../domain/payments/ledgerChanges';
 import { isReceipt, paymentKinds, type Payment } from '../../domain/records/payment';
 import type { PlainDate } from '../../domain/time/calendar';
@@ -150,12 +150,12 @@ function PaymentForm({
 function InvoiceField({ form, ledger, stored, project }: PaymentFieldsProps): ReactNode {
   const { format } = useDevice();
   const open = stored ? withoutPayment(ledger, stored.id) : ledger;
-  const unpaid = open.invoices.filter((invoice) => dueOn(open, invoice) > 0);
+  const unpaid = open.invoices.filter((invoice) => getAmountDue(open, invoice) > 0);
   if (unpaid.length === 0) return null;
   const options = unpaid.map((invoice) => ({
     value: invoice.id,
     label: invoice.number,
-    detail: t('invoices.list.left', { amount: format.money(dueOn(open, invoice), project.currency) }),
+    detail: t('invoices.list.left', { amount: format.money(getAmountDue(open, invoice), project.currency) }),
   }));
   return (
     <PickerField

@@ -1,6 +1,6 @@
 import { sumOf } from '../../domain/collections';
 import type { Minor } from '../../domain/money/exact';
-import { dueOn, refundsOf, type Ledger } from '../../domain/payments/ledger';
+import { getAmountDue, getRefunds, type Ledger } from '../../domain/payments/ledger';
 import { invoicePaidBy } from '../../domain/payments/ledgerChanges';
 import type { PaymentDetails } from '../../domain/payments/paymentDetails';
 import { remainderOf } from '../../domain/payments/takings';
@@ -34,7 +34,7 @@ export interface PaymentFieldsProps extends PaymentContext {
 
 /** What has been refunded of a payment, apart from the refund being edited. */
 export function refundedOf({ ledger, stored }: PaymentContext, paymentId: string): Minor {
-  return sumOf(refundsOf(ledger, paymentId), ({ id, amount }) => (id === stored?.id ? 0 : amount));
+  return sumOf(getRefunds(ledger, paymentId), ({ id, amount }) => (id === stored?.id ? 0 : amount));
 }
 
 /** A new payment starts as the full amount of the oldest unpaid invoice, or else of all that is owed. */
@@ -56,7 +56,7 @@ export function firstValues(
   }
   const invoice = ledger.invoices.find(({ id }) => id === wanted.invoiceId) ?? oldestUnpaid(ledger);
   const refunded = ledger.payments.find(({ id }) => id === wanted.refundOf);
-  const owed = invoice ? dueOn(ledger, invoice) : remainderOf(ledger);
+  const owed = invoice ? getAmountDue(ledger, invoice) : remainderOf(ledger);
   return {
     kind: refunded ? 'refund' : wanted.writeOff ? 'writeOff' : 'partial',
     amount: (refunded ? refunded.amount - refundedOf(context, refunded.id) : owed) || null,
@@ -73,7 +73,7 @@ export function firstValues(
 }
 
 function oldestUnpaid(ledger: Ledger): Ledger['invoices'][number] | undefined {
-  return ledger.invoices.find((invoice) => dueOn(ledger, invoice) > 0);
+  return ledger.invoices.find((invoice) => getAmountDue(ledger, invoice) > 0);
 }
 
 export function detailsOf({ amount, receive, ...values }: PaymentValues): PaymentDetails {
