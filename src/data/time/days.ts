@@ -23,7 +23,7 @@ export async function readDays(reader: Reader, days: DateRange, zone: string): P
 type RecentProject = Pick<Project, 'id' | 'name' | 'color'>;
 
 /** Active projects, last worked on first. Only the latest entries are looked at, so history costs nothing. */
-export function readRecentProjects(reader: Reader): Promise<RecentProject[]> {
+function readRecentProjects(reader: Reader): Promise<RecentProject[]> {
   return reader.rows(
     `select id, name, color
      from (select projectId, max(startedAt) as last

@@ -40,7 +40,7 @@ export interface Composition {
   problems: InvoiceProblem[];
 }
 
-export function termsOf({ client, settings }: InvoiceSource): number {
+function termsOf({ client, settings }: InvoiceSource): number {
   return client.termsDays ?? settings.termsDays;
 }
 

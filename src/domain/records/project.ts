@@ -67,4 +67,3 @@ export const closedPeriod = v.object({
   startsOn: date,
   invoiceId: v.nullable(idIn('invoices')),
 });
-export type ClosedPeriod = v.InferOutput<typeof closedPeriod>;
