@@ -30,7 +30,7 @@ export async function readInsights(
   const earlierRange = comparedPeriod(range, today);
   const [{ reportingCurrency: currency }, projects, edgeWork, payments, earlier] = await Promise.all([
     readSettings(reader),
-    readProjectTimes(reader, span),
+    readProjectTimes(reader, span, range),
     readEdgeWork(reader, span),
     readReportedPayments(reader, range),
     readReportedPayments(reader, earlierRange),

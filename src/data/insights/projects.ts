@@ -1,5 +1,5 @@
 import type { EdgeWork, NamedProject, ProjectTime } from '../../domain/insights/groups';
-import type { Instant, Span } from '../../domain/time/calendar';
+import type { DateRange, Instant, Span } from '../../domain/time/calendar';
 import { MAX_ENTRY_MS } from '../../domain/time/durations';
 import type { Reader } from '../store/reader';
 
@@ -20,13 +20,24 @@ const secondsWithin = (condition: string): string => `
 /** An entry that starts this early cannot run past the period's end. */
 const lastSafeStart = ({ start, end }: Span): Instant => Math.max(start, end - MAX_ENTRY_MS);
 
-/** Each project with its time in the period, all but the work at the edges. */
-export function readProjectTimes(reader: Reader, period: Span): Promise<(NamedProject & ProjectTime)[]> {
+/**
+ * Reads the projects that have time in `period` or payments in `range`, and all parent projects, each with
+ * its time in the period. That sum excludes the entries that `readEdgeWork` returns.
+ */
+export function readProjectTimes(
+  reader: Reader,
+  period: Span,
+  range: DateRange,
+): Promise<(NamedProject & ProjectTime)[]> {
   const bounds = [period.start, lastSafeStart(period)];
   return reader.rows(
     `select ${NAMES}, ${secondsWithin('')} as seconds, ${secondsWithin('and settled = 1')} as settledSeconds
-     from projects`,
-    [...bounds, ...bounds],
+     from projects
+     where exists (select 1 from entries where projectId = projects.id and startedAt >= ? and startedAt < ?)
+       or id in (select projectId from entries indexed by entries_running where endedAt is null)
+       or id in (select projectId from payments where receivedOn between ? and ?)
+       or id in (select parentId from projects)`,
+    [...bounds, ...bounds, period.start - MAX_ENTRY_MS, period.end, range.first, range.last],
   );
 }
 

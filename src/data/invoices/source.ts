@@ -15,7 +15,7 @@ async function readUnbilledEntries(reader: Reader, project: Project, zone: strin
   const rows = await reader.rows<Omit<UnbilledEntry, 'date'>>(
     `select id, startedAt, (endedAt - startedAt) / 1000 as seconds, note,
        coalesce((select title from tasks where tasks.id = taskId), '') as task
-     from entries where projectId = ? and ${UNBILLED_ENTRY} order by startedAt`,
+     from entries indexed by entries_unbilled where projectId = ? and ${UNBILLED_ENTRY} order by startedAt`,
     [project.id],
   );
   const dateOf = dateFinder(zone);
