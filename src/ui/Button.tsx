@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button as PaperButton, TouchableRipple } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
+import { useEffectiveWidth } from './layout';
+import { Text } from './Text';
 import { radius, space, TOUCH_TARGET, useTheme } from './theme';
 
 /** Something the user can do, wherever it is offered. */
@@ -27,24 +29,36 @@ function useFill(emphasis: Emphasis): string | undefined {
   return { high: colors.primary, medium: colors.primaryContainer, low: undefined }[emphasis];
 }
 
-export function Button({ label, icon, emphasis = 'high', danger, busy, grow, ...rest }: Props): ReactNode {
+function useButtonColors({ emphasis = 'high', danger, disabled }: Props): { fill?: string; color: string } {
   const { colors } = useTheme();
   const fill = useFill(emphasis);
-  const textColor = emphasis === 'high' ? colors.onPrimary : colors.primary;
+  if (disabled) return { fill: fill && colors.surfaceDisabled, color: colors.onSurfaceDisabled };
+  if (danger) return { fill: fill && colors.errorContainer, color: colors.error };
+  return { fill, color: emphasis === 'high' ? colors.onPrimary : colors.primary };
+}
+
+/** A button whose label wraps. Paper's `Button` truncates its label to one line. */
+export function Button(props: Props): ReactNode {
+  const { label, icon, busy, grow, disabled, onPress } = props;
+  const { fonts } = useTheme();
+  const { fill, color } = useButtonColors(props);
+  const iconName = busy ? 'timer-sand' : icon;
   return (
-    <PaperButton
-      mode={fill ? 'contained' : 'text'}
-      accessibilityLabel={label}
-      buttonColor={fill && danger ? colors.errorContainer : fill}
-      textColor={danger ? colors.error : textColor}
-      icon={busy ? 'timer-sand' : icon}
-      style={[styles.button, grow && styles.grow]}
-      contentStyle={styles.content}
-      labelStyle={!icon && !busy && styles.label}
-      {...rest}
+    <TouchableRipple
+      borderless
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, grow && styles.grow, { backgroundColor: fill }]}
     >
-      {label}
-    </PaperButton>
+      <View style={[styles.content, !grow && { paddingHorizontal: fill ? space.lg : space.md }]}>
+        {iconName && <Icon name={iconName} color={color} size={18} />}
+        <Text align="center" style={[fonts.labelLarge, { color }]}>
+          {label}
+        </Text>
+      </View>
+    </TouchableRipple>
   );
 }
 
@@ -68,11 +82,34 @@ export function IconButton({ label, icon, emphasis = 'low', disabled, onPress }:
   );
 }
 
+/** A text button at an effective width of `labelBreakpoint` or more, and an icon button below it. */
+export function CollapsibleButton({
+  labelBreakpoint,
+  icon,
+  grow,
+  ...button
+}: Props & { icon: IconName; emphasis: Emphasis; labelBreakpoint: number }): ReactNode {
+  const showLabel = useEffectiveWidth() >= labelBreakpoint;
+  return showLabel ? <Button grow={grow} {...button} /> : <IconButton icon={icon} {...button} />;
+}
+
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.round, maxWidth: '100%' },
+  button: {
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    borderRadius: TOUCH_TARGET / 2,
+  },
   grow: { flexGrow: 1 },
-  content: { minHeight: TOUCH_TARGET },
-  label: { marginHorizontal: space.md },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
   round: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

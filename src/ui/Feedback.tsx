@@ -1,11 +1,15 @@
 import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal, Snackbar } from 'react-native-paper';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
 import { t } from '../i18n/text';
 import { Button, type Action } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Inline } from './layout';
+import { ModalLayer, ModalStackProvider, ScreenLayer } from './ModalLayer';
+import { ScrollContainer } from './ScrollContainer';
 import { Text } from './Text';
-import { space, TOUCH_TARGET } from './theme';
+import { space } from './theme';
+import { Toast, SetToastAnchorContext } from './Toast';
 
 interface Question<Answer> {
   title: string;
@@ -40,6 +44,7 @@ interface OpenQuestion {
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactNode {
   const [notice, setNotice] = useState<{ key: number; text: string; action?: Action } | null>(null);
   const [question, setQuestion] = useState<OpenQuestion | null>(null);
+  const [toastAnchorY, setToastAnchorY] = useState<number>();
 
   const feedback = useMemo((): Feedback => {
     function ask<Answer>({ answers, cancelLabel, ...words }: Question<Answer>): Promise<Answer | null> {
@@ -66,53 +71,51 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
 
   return (
     <FeedbackContext value={feedback}>
-      {/* Sheets open in this host, so that they can ask and notify, and stay under what they show. */}
-      <Portal.Host>{children}</Portal.Host>
-      {question && <QuestionDialog {...question} />}
-      {notice && (
-        <Snackbar
-          key={notice.key}
-          visible
-          duration={notice.action || notice.text.length > 60 ? 8000 : 4000}
-          action={
-            notice.action && {
-              label: notice.action.label,
-              onPress: notice.action.onPress,
-              contentStyle: styles.undo,
-            }
-          }
-          onDismiss={() => setNotice((last) => (last === notice ? null : last))}
-          wrapperStyle={styles.aboveButtons}
-        >
-          {notice.text}
-        </Snackbar>
-      )}
+      <SetToastAnchorContext value={setToastAnchorY}>
+        <ModalStackProvider>
+          <DoubleTapGuard>
+            {/* Sheets open in this host, so that they can ask and notify, and stay under what they show. */}
+            <Portal.Host>
+              <ScreenLayer>{children}</ScreenLayer>
+            </Portal.Host>
+            {question && <QuestionDialog {...question} />}
+            {notice && (
+              <Toast
+                key={notice.key}
+                text={notice.text}
+                action={notice.action}
+                anchorY={toastAnchorY}
+                onDismiss={() => setNotice((last) => (last === notice ? null : last))}
+              />
+            )}
+          </DoubleTapGuard>
+        </ModalStackProvider>
+      </SetToastAnchorContext>
     </FeedbackContext>
   );
 }
 
 function QuestionDialog({ title, message, cancel, answers }: OpenQuestion): ReactNode {
   return (
-    <Dialog visible onDismiss={cancel.onPress} style={styles.dialog}>
-      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.question}>
-        <Text kind="title" role="heading">
-          {title}
-        </Text>
-        <Text tone="quiet">{message}</Text>
-        <Inline style={answers.length > 1 ? styles.stackedAnswers : styles.answers}>
-          {(answers.length > 1 ? [...answers, cancel] : [cancel, ...answers]).map((answer) => (
-            <Button key={answer.label} emphasis="low" {...answer} />
-          ))}
-        </Inline>
-      </ScrollView>
-    </Dialog>
+    <ModalLayer>
+      <Dialog visible onDismiss={cancel.onPress} style={styles.dialog}>
+        <ScrollContainer role="alertdialog" aria-label={title} contentContainerStyle={styles.question}>
+          <Text kind="title" role="heading" maxFontSizeMultiplier={1.7}>
+            {title}
+          </Text>
+          <Text tone="quiet">{message}</Text>
+          <Inline style={answers.length > 1 ? styles.stackedAnswers : styles.answers}>
+            {(answers.length > 1 ? [...answers, cancel] : [cancel, ...answers]).map((answer) => (
+              <Button key={answer.label} emphasis="low" {...answer} />
+            ))}
+          </Inline>
+        </ScrollContainer>
+      </Dialog>
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  // Clear of the tab bar and of the floating button above it.
-  aboveButtons: { bottom: 140 },
-  undo: { minHeight: TOUCH_TARGET },
   dialog: { maxHeight: '90%', marginHorizontal: space.lg },
   question: { paddingHorizontal: space.xl, paddingBottom: space.md, gap: space.md },
   answers: { justifyContent: 'flex-end' },

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { isValidElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon } from './Icon';
-import { Text, type Tone } from './Text';
-import { radius, space, useTheme } from './theme';
+import { FittedText, type Tone } from './Text';
+import { CARD_INSET, radius, space, TOUCH_TARGET, useTheme } from './theme';
 
 export interface RowProps {
   title: string;
@@ -24,8 +24,23 @@ export interface RowProps {
   onPress?: () => void;
 }
 
+/** The width in dp that `title` needs before a value may share its line. */
+function getTitleMinWidth(title: string): number {
+  return Math.min(150, 40 + 3 * title.length);
+}
+
+/** Below this effective width, a row with a `trailing` control omits `leading`. */
+const LEADING_BREAKPOINT = 200;
+
 export function Row(props: RowProps): ReactNode {
   const { title, subtitle, value, caption, leading, trailing, children, checked, disabled, onPress } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const showLeading = Boolean(leading) && (!trailing || width / fontScale >= LEADING_BREAKPOINT);
+  const inset =
+    CARD_INSET +
+    (showLeading || checked !== undefined ? space.xl + space.md : 0) +
+    (trailing ? TOUCH_TARGET + space.sm : 0);
+  const isIconValue = isValidElement(value) && value.type === Icon;
   const content = (
     <View style={[styles.content, trailing ? styles.beforeTrailing : null]}>
       <View style={styles.line}>
@@ -35,30 +50,30 @@ export function Row(props: RowProps): ReactNode {
             tone={checked ? 'primary' : 'quiet'}
           />
         )}
-        {leading}
-        <View style={styles.texts}>
-          <View style={styles.names}>
-            <Text kind="strong" tone={disabled ? 'quiet' : props.tone}>
+        {showLeading && leading}
+        <View style={[styles.texts, !isIconValue && styles.wrapping]}>
+          <View style={[styles.names, { flexBasis: getTitleMinWidth(title) * fontScale }]}>
+            <FittedText inset={inset} kind="strong" tone={disabled ? 'quiet' : props.tone}>
               {title}
-            </Text>
+            </FittedText>
             {subtitle ? (
-              <Text kind="caption" tone="quiet">
+              <FittedText inset={inset} kind="caption" tone="quiet">
                 {subtitle}
-              </Text>
+              </FittedText>
             ) : null}
           </View>
           <View style={styles.figures}>
             {typeof value === 'string' ? (
-              <Text kind="strong" align="right">
+              <FittedText inset={inset} kind="strong" align="right">
                 {value}
-              </Text>
+              </FittedText>
             ) : (
               value
             )}
             {caption ? (
-              <Text kind="caption" tone={props.captionTone ?? 'quiet'} align="right">
+              <FittedText inset={inset} kind="caption" tone={props.captionTone ?? 'quiet'} align="right">
                 {caption}
-              </Text>
+              </FittedText>
             ) : null}
           </View>
         </View>
@@ -96,6 +111,15 @@ export function dotted(...parts: (string | null | undefined | false)[]): string 
   return parts.filter(Boolean).join(' · ');
 }
 
+const MAX_NOTE_LENGTH = 60;
+
+/** Collapses whitespace in `note` and truncates it to `MAX_NOTE_LENGTH` characters, at a word boundary if one is near. */
+export function truncateNote(note: string): string {
+  const characters = [...note.replace(/\s+/g, ' ')];
+  const prefix = characters.slice(0, MAX_NOTE_LENGTH).join('');
+  return characters.length <= MAX_NOTE_LENGTH ? prefix : `${prefix.replace(/ \S{0,15}$/, '')}…`;
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: { flex: 1 },
@@ -108,9 +132,10 @@ const styles = StyleSheet.create({
   },
   beforeTrailing: { paddingRight: space.md },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  texts: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
   // A figure too wide to stand beside the name drops below it, whole.
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  wrapping: { flexWrap: 'wrap' },
+  names: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
   figures: { marginLeft: 'auto', alignItems: 'flex-end', maxWidth: '100%' },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
   dot: { width: 10, height: 10, borderRadius: radius.round },

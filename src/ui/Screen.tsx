@@ -1,14 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n/text';
 import { IconButton, type Action } from './Button';
 import type { IconName } from './Icon';
-import { Text } from './Text';
+import { useEffectiveWidth } from './layout';
+import { ScrollContainer } from './ScrollContainer';
+import { Text, Title } from './Text';
 import { space, useTheme } from './theme';
+import { SetToastAnchorContext } from './Toast';
 
 export interface ScreenProps {
   title: string;
@@ -27,6 +30,9 @@ export interface ScreenProps {
   children?: ReactNode;
 }
 
+/** A subtitle too long for the header, which scrolls away with the content instead. */
+const LongSubtitleContext = createContext<ReactNode>(null);
+
 export function Screen({
   title,
   subtitle,
@@ -41,6 +47,13 @@ export function Screen({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const maxHeaderSubtitleLength = useEffectiveWidth() / 5;
+  const longSubtitle =
+    subtitle && subtitle.length > maxHeaderSubtitleLength ? (
+      <Text kind="caption" tone="quiet">
+        {subtitle}
+      </Text>
+    ) : null;
   const frame = {
     backgroundColor: colors.background,
     paddingTop: insets.top,
@@ -59,10 +72,8 @@ export function Screen({
           />
         )}
         <View style={styles.fill}>
-          <Text kind={kind === 'tab' ? 'screenTitle' : 'title'} role="heading" maxFontSizeMultiplier={1.3}>
-            {title}
-          </Text>
-          {subtitle ? (
+          <Title large={kind === 'tab'}>{title}</Title>
+          {subtitle && !longSubtitle ? (
             <Text kind="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
               {subtitle}
             </Text>
@@ -71,19 +82,11 @@ export function Screen({
         {actions}
       </View>
       {pinned}
-      <View style={styles.fill}>
-        {scrollsItself ? children : <ScreenScroll>{children}</ScreenScroll>}
-        {fab && (
-          <FAB
-            icon={fab.icon}
-            label={fab.showLabel ? fab.label : undefined}
-            accessibilityLabel={fab.label}
-            color={colors.onPrimary}
-            onPress={fab.onPress}
-            style={[styles.fab, { backgroundColor: colors.primary }]}
-          />
-        )}
-      </View>
+      <Body fab={fab}>
+        <LongSubtitleContext value={longSubtitle}>
+          {scrollsItself ? children : <ScreenScroll>{children}</ScreenScroll>}
+        </LongSubtitleContext>
+      </Body>
       {footer ? (
         <View
           style={[
@@ -98,23 +101,71 @@ export function Screen({
   );
 }
 
-export function ScreenScroll({ children }: { children: ReactNode }): ReactNode {
+/** Below this effective width the floating button shows only its icon, since Paper truncates its label. */
+const FAB_LABEL_BREAKPOINT = 240;
+
+function Body({ fab, children }: Pick<ScreenProps, 'fab' | 'children'>): ReactNode {
+  const { colors } = useTheme();
+  const fabLabelFits = useEffectiveWidth() >= FAB_LABEL_BREAKPOINT;
+  const isFocused = useIsFocused();
+  const [bottomY, setBottomY] = useState(0);
+  const toastAnchorY = fab ? bottomY - FAB_CLEARANCE + space.lg : bottomY;
+  const setToastAnchorY = useContext(SetToastAnchorContext);
+  useEffect(() => {
+    if (isFocused && toastAnchorY > 0) setToastAnchorY(toastAnchorY);
+  }, [isFocused, toastAnchorY, setToastAnchorY]);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, styles.spaced]}>
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent: { layout } }) => setBottomY(layout.y + layout.height)}
+    >
       {children}
-    </ScrollView>
+      {fab && (
+        <FAB
+          icon={fab.icon}
+          label={fab.showLabel && fabLabelFits ? fab.label : undefined}
+          accessibilityLabel={fab.label}
+          color={colors.onPrimary}
+          onPress={fab.onPress}
+          style={[styles.fab, { backgroundColor: colors.primary }]}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ScreenScroll({ children }: { children: ReactNode }): ReactNode {
+  const subtitle = useContext(LongSubtitleContext);
+  return (
+    <ScrollContainer contentContainerStyle={[styles.content, styles.spaced]}>
+      {subtitle}
+      {children}
+    </ScrollContainer>
   );
 }
 
 /** A screen's virtualised list. With `spaced`, each item is a card of its own. */
 export function ScreenList<Item>({
   spaced,
+  ListHeaderComponent: header,
   ...list
-}: FlashListProps<Item> & { spaced?: boolean }): ReactNode {
+}: Omit<FlashListProps<Item>, 'ListHeaderComponent'> & {
+  spaced?: boolean;
+  ListHeaderComponent?: ReactNode;
+}): ReactNode {
+  const subtitle = useContext(LongSubtitleContext);
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        subtitle || header ? (
+          <>
+            {subtitle}
+            {header}
+          </>
+        ) : null
+      }
       ListHeaderComponentStyle={styles.listHeader}
       ItemSeparatorComponent={spaced ? Gap : undefined}
       // Otherwise a row added at the top arrives out of sight.
@@ -128,13 +179,13 @@ function Gap(): ReactNode {
   return <View style={styles.gap} />;
 }
 
-const ROOM_FOR_FAB = 88;
+const FAB_CLEARANCE = 88;
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 64, gap: space.xs, padding: space.xs },
   tabHeader: { paddingLeft: space.lg, paddingTop: space.md },
-  content: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: ROOM_FOR_FAB },
+  content: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: FAB_CLEARANCE },
   spaced: { gap: space.md },
   gap: { height: space.md },
   listHeader: { gap: space.md, paddingBottom: space.md },

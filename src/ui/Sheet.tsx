@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n/text';
 import { IconButton } from './Button';
-import { Text } from './Text';
+import { ModalLayer } from './ModalLayer';
+import { ScrollContainer } from './ScrollContainer';
+import { Title } from './Text';
 import { space, useTheme } from './theme';
 
 interface Props {
@@ -28,33 +30,33 @@ export function Sheet({ title, onClose, tall, scrollsItself = tall, rows, childr
   const paddingBottom = useSafeAreaInsets().bottom + space.sm;
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.cancel')}
-        style={styles.backdrop}
-        contentContainerStyle={tall ? styles.tall : styles.short}
-      >
-        <View
-          role="dialog"
-          aria-label={title}
-          style={[styles.sheet, tall ? styles.tall : styles.short, { backgroundColor, paddingBottom }]}
+      <ModalLayer>
+        <Modal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t('common.cancel')}
+          style={styles.backdrop}
+          contentContainerStyle={tall ? styles.tall : styles.short}
         >
-          <View style={styles.header}>
-            <Text kind="title" role="heading" style={styles.tall}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          <View
+            role="dialog"
+            aria-label={title}
+            style={[styles.sheet, tall ? styles.tall : styles.short, { backgroundColor, paddingBottom }]}
+          >
+            <View style={styles.header}>
+              <View style={styles.tall}>
+                <Title>{title}</Title>
+              </View>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            {scrollsItself ? (
+              children
+            ) : (
+              <ScrollContainer contentContainerStyle={!rows && styles.padded}>{children}</ScrollContainer>
+            )}
           </View>
-          {scrollsItself ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={!rows && styles.padded}>
-              {children}
-            </ScrollView>
-          )}
-        </View>
-      </Modal>
+        </Modal>
+      </ModalLayer>
     </Portal>
   );
 }

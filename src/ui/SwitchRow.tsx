@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { radius, space, TOUCH_TARGET } from './theme';
 
 interface Props {
   label: string;
   hint?: string;
+  /** With `icon`, the row is styled like a `LinkRow` in a card. Without it, like a form field. */
+  icon?: IconName;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The whole row is the switch, so it is one large target with one name. */
-export function SwitchRow({ label, hint, value, onChange }: Props): ReactNode {
+export function SwitchRow({ label, hint, icon, value, onChange }: Props): ReactNode {
   return (
     <TouchableRipple
       borderless
@@ -22,11 +24,12 @@ export function SwitchRow({ label, hint, value, onChange }: Props): ReactNode {
       aria-checked={value}
       accessibilityHint={hint}
       onPress={() => onChange(!value)}
-      style={styles.target}
+      style={icon ? styles.inCard : styles.inForm}
     >
       <View style={styles.row}>
+        {icon && <Icon name={icon} />}
         <View style={styles.words}>
-          <Text>{label}</Text>
+          <Text kind={icon ? 'strong' : 'body'}>{label}</Text>
           {hint ? (
             <Text kind="caption" tone="quiet">
               {hint}
@@ -44,7 +47,8 @@ export function SwitchRow({ label, hint, value, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { borderRadius: radius.control },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.xs },
+  inCard: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  inForm: { paddingHorizontal: space.xs, borderRadius: radius.control },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1 },
 });

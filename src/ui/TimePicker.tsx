@@ -8,7 +8,7 @@ import { Section } from './Card';
 import type { ChoiceProps } from './choices';
 import { useDevice } from './Device';
 import { InputBox } from './form/boxes';
-import { Inline } from './layout';
+import { Inline, useEffectiveWidth } from './layout';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { radius, TOUCH_TARGET, useTheme } from './theme';
@@ -72,6 +72,7 @@ export function TimePicker({ label, time, onPick, onClose }: Props): ReactNode {
 
 function Grid({ label, options, value, onChange }: ChoiceProps<number>): ReactNode {
   const backgroundColor = useTheme().colors.secondaryContainer;
+  const width = useEffectiveWidth() < 260 ? '33.33%' : '16.666%';
   return (
     <Section title={label}>
       <Inline role="radiogroup" aria-label={label} style={styles.grid}>
@@ -82,7 +83,7 @@ function Grid({ label, options, value, onChange }: ChoiceProps<number>): ReactNo
             role="radio"
             aria-checked={option.value === value}
             onPress={() => onChange(option.value)}
-            style={[styles.cell, option.value === value && { backgroundColor }]}
+            style={[styles.cell, { width }, option.value === value && { backgroundColor }]}
           >
             <Text kind={option.value === value ? 'label' : 'small'} align="center">
               {option.label}
@@ -96,5 +97,5 @@ function Grid({ label, options, value, onChange }: ChoiceProps<number>): ReactNo
 
 const styles = StyleSheet.create({
   grid: { columnGap: 0 },
-  cell: { width: '16.66%', minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: radius.control },
+  cell: { minHeight: TOUCH_TARGET, justifyContent: 'center', borderRadius: radius.control },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './layout';
@@ -75,6 +75,19 @@ export function ChipChoice<Value>({ label, options, value, onChange }: ChoicePro
   );
 }
 
+/** The average width in dp of a character in a segment's label at font scale 1. */
+const CHARACTER_WIDTH = 7.5;
+
+/** Returns the largest column count that divides `labels.length` and breaks no word. */
+function useColumnCount(labels: readonly string[], inset: number): number {
+  const { width, fontScale } = useWindowDimensions();
+  const maxWordLength = Math.max(...labels.flatMap((label) => label.split(' ')).map(({ length }) => length));
+  const minColumnWidth = maxWordLength * CHARACTER_WIDTH * fontScale + space.md;
+  let columnCount = Math.max(1, Math.min(Math.floor((width - inset) / minColumnWidth), labels.length));
+  while (labels.length % columnCount > 0) columnCount--;
+  return columnCount;
+}
+
 /** A strip of equal choices: a pill of segments or, with `tabs`, the underlined tabs of a screen. */
 export function Segments<Value>({
   label,
@@ -84,6 +97,11 @@ export function Segments<Value>({
   tabs,
 }: ChoiceProps<Value> & { tabs?: boolean }): ReactNode {
   const { colors } = useTheme();
+  const columnCount = useColumnCount(
+    options.map((option) => option.label),
+    tabs ? 0 : 2 * space.lg,
+  );
+  const columnStyle = { flexBasis: `${Math.floor(99 / columnCount)}%` } as const;
   const chosenLook = tabs ? { borderColor: colors.primary } : { backgroundColor: colors.secondaryContainer };
   return (
     <View
@@ -98,7 +116,7 @@ export function Segments<Value>({
             key={option.label}
             {...(tabs ? { role: 'tab', 'aria-selected': chosen } : { role: 'radio', 'aria-checked': chosen })}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, tabs && styles.tab, chosen && chosenLook]}
+            style={[styles.segment, columnStyle, tabs && styles.tab, chosen && chosenLook]}
           >
             <Text
               kind={chosen ? 'label' : 'small'}
@@ -128,6 +146,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     minHeight: 36,
+    paddingVertical: space.xs,
     paddingHorizontal: space.md,
     borderWidth: 1,
     borderRadius: radius.control,
@@ -137,10 +156,9 @@ const styles = StyleSheet.create({
   tabs: { borderBottomWidth: 1 },
   segment: {
     flexGrow: 1,
-    minWidth: '24%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
   },
   tab: { borderBottomWidth: 3, borderColor: 'transparent' },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Inline } from './layout';
-import { Text, type Tone } from './Text';
-import { radius, space, useTheme } from './theme';
+import { FittedText, Text, useDigitWidth, type Tone } from './Text';
+import { CARD_INSET, radius, space, useTheme } from './theme';
 
 interface FigureProps {
   label: string;
@@ -21,9 +21,9 @@ export function Figure({ label, value, tone, strong }: FigureProps & { strong?: 
       <Text kind={kind} tone={tone}>
         {label}
       </Text>
-      <Text kind={kind} tone={tone} align="right" style={styles.amount}>
+      <FittedText inset={CARD_INSET} kind={kind} tone={tone} align="right" style={styles.amount}>
         {value}
-      </Text>
+      </FittedText>
     </Inline>
   );
 }
@@ -42,22 +42,29 @@ export function Headline({ label, value, tone, minor }: FigureProps & { minor?: 
       <Text kind="small" tone="quiet">
         {label}
       </Text>
-      <Text kind={sizeFor(value, minor)} tone={tone}>
+      <FittedText inset={CARD_INSET + space.lg} kind={sizeFor(value, minor)} tone={tone}>
         {value}
-      </Text>
+      </FittedText>
     </View>
   );
 }
 
-/** A small card for one figure, to stand in `Columns`. */
+export function TileGrid({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+/** A small card for one figure, used inside `TileGrid`. A long `value` makes the tile span the row. */
 export function Tile({ caption, ...figure }: FigureProps & { caption: string }): ReactNode {
+  const { colors } = useTheme();
+  const figureWidth = figure.value.length * useDigitWidth(sizeFor(figure.value, true));
+  const flexBasis = Math.max(132, figureWidth + 2 * space.lg) * useWindowDimensions().fontScale;
   return (
-    <View style={[styles.tile, { backgroundColor: useTheme().colors.surface }]}>
+    <View style={[styles.tile, { flexBasis, backgroundColor: colors.surface }]}>
       <Headline minor {...figure} />
       {caption ? (
-        <Text kind="caption" tone="quiet">
+        <FittedText inset={CARD_INSET} kind="caption" tone="quiet">
           {caption}
-        </Text>
+        </FittedText>
       ) : null}
     </View>
   );
@@ -85,6 +92,7 @@ export function Meter({
 const styles = StyleSheet.create({
   amount: { marginLeft: 'auto' },
   headline: { maxWidth: '100%' },
-  tile: { flexGrow: 1, padding: space.lg, borderRadius: radius.card },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  tile: { flexGrow: 1, flexShrink: 1, padding: space.lg, borderRadius: radius.card },
   bar: { height: 6, borderRadius: radius.round },
 });

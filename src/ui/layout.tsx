@@ -17,14 +17,27 @@ export function Inline({ gap = 'sm', spread, style, ...rest }: Props & { spread?
   );
 }
 
-/** Equal columns, which stack on a narrow screen or with large text. */
-export function Columns({ children }: { children: ReactNode }): ReactNode {
+/** Returns the window width divided by the font scale: 320 dp at font scale 2 gives 160. */
+export function useEffectiveWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale;
+}
+
+/** Equal columns, which stack on a narrow screen or with large text. `minColumnWidth` is in dp at font scale 1. */
+export function Columns({
+  minColumnWidth = 132,
+  children,
+}: {
+  minColumnWidth?: number;
+  children: ReactNode;
+}): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.columns}>
       {Children.map(
         children,
-        (child) => child && <View style={[styles.column, { flexBasis: 132 * fontScale }]}>{child}</View>,
+        (child) =>
+          child && <View style={[styles.column, { flexBasis: minColumnWidth * fontScale }]}>{child}</View>,
       )}
     </View>
   );

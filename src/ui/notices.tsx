@@ -5,8 +5,8 @@ import { Button, type Action } from './Button';
 import { Meter } from './figures';
 import { Icon, type IconName } from './Icon';
 import { Inline, Stack } from './layout';
-import { Text } from './Text';
-import { radius, space, TOUCH_TARGET, useTheme } from './theme';
+import { FittedText, Text } from './Text';
+import { CARD_INSET, radius, space, TOUCH_TARGET, useTheme } from './theme';
 
 const looks = {
   warning: { icon: 'alert-outline', fill: 'warningContainer' },
@@ -29,9 +29,9 @@ export function Notice({ text, tone = 'warning', action }: NoticeProps): ReactNo
     >
       <Icon name={looks[tone].icon} tone={tone} size={18} />
       <Inline spread style={styles.words}>
-        <Text kind="small" tone={tone}>
+        <FittedText inset={CARD_INSET + space.xl} kind="small" tone={tone}>
           {text}
-        </Text>
+        </FittedText>
         {action && (
           <Text kind="label" tone={tone} style={styles.link}>
             {action.label}

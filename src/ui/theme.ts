@@ -7,6 +7,9 @@ export const radius = { control: 10, card: 16, round: 999 } as const;
 /** The least size of anything that can be tapped. */
 export const TOUCH_TARGET = 48;
 
+/** The sum of a screen's horizontal margins and a card's horizontal padding. */
+export const CARD_INSET = 4 * space.lg;
+
 const light = {
   primary: '#0B6B5B',
   onPrimary: '#FFFFFF',

@@ -7,7 +7,7 @@ import { IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/choices';
 import { PercentField } from '../../ui/form/numberFields';
 import { TextField } from '../../ui/form/TextField';
-import { Inline } from '../../ui/layout';
+import { Columns, Inline } from '../../ui/layout';
 import { space } from '../../ui/theme';
 
 interface TypedTaxes {
@@ -26,21 +26,21 @@ export function TaxFields<Values extends FieldValues & { taxes: TaxRate[] }>(pro
       {fields.map(({ id }, index) => (
         <View key={id} style={styles.tax}>
           <View style={styles.field}>
-            <TextField
-              control={control}
-              name={`taxes.${index}.name`}
-              label={t('clients.taxes.name')}
-              placeholder={t('clients.taxes.example')}
-              required
-            />
-          </View>
-          <View style={styles.field}>
-            <PercentField
-              control={control}
-              name={`taxes.${index}.percent`}
-              label={t('clients.taxes.percent')}
-              required
-            />
+            <Columns minColumnWidth={100}>
+              <TextField
+                control={control}
+                name={`taxes.${index}.name`}
+                label={t('clients.taxes.name')}
+                placeholder={t('clients.taxes.example')}
+                required
+              />
+              <PercentField
+                control={control}
+                name={`taxes.${index}.percent`}
+                label={t('clients.taxes.percent')}
+                required
+              />
+            </Columns>
           </View>
           <IconButton icon="close" label={t('clients.taxes.remove')} onPress={() => remove(index)} />
         </View>

@@ -15,6 +15,7 @@ import { t } from '../../i18n/text';
 import { Button } from '../../ui/Button';
 import { Card, Section } from '../../ui/Card';
 import { useDevice } from '../../ui/Device';
+import { Footnote } from '../../ui/Footnote';
 import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/notices';
 import { dotted, Row } from '../../ui/Row';
@@ -22,7 +23,6 @@ import { Screen } from '../../ui/Screen';
 import { ShortList } from '../../ui/ShortList';
 import { Text } from '../../ui/Text';
 import { useAttempt } from '../../ui/useAction';
-import { Footnote } from '../insights/Footnote';
 import { useAppNavigation } from '../navigation';
 import { rateEquation } from './rateEquation';
 

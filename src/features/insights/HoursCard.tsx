@@ -8,11 +8,11 @@ import { t } from '../../i18n/text';
 import { Section } from '../../ui/Card';
 import { useDevice } from '../../ui/Device';
 import { Headline } from '../../ui/figures';
+import { Footnote } from '../../ui/Footnote';
 import { Inline, Stack } from '../../ui/layout';
 import { dotted } from '../../ui/Row';
 import { space, useTheme } from '../../ui/theme';
 import { spokenChart } from './chartText';
-import { Footnote } from './Footnote';
 import type { Ranking } from './series';
 import { SeriesCard } from './SeriesCard';
 

@@ -9,9 +9,9 @@ import { useDevice } from '../../ui/Device';
 import { LinkRow } from '../../ui/LinkRow';
 import { Notice } from '../../ui/notices';
 import { PickerSheet } from '../../ui/PickerSheet';
+import { SwitchRow } from '../../ui/SwitchRow';
 import { space } from '../../ui/theme';
 import { useAttempt } from '../../ui/useAction';
-import { SettingSwitch } from './SettingSwitch';
 
 const reminderChoices = [null, 1, 2, 3, 4, 6, 8, 12];
 
@@ -55,10 +55,10 @@ export function NotificationRows(): ReactNode {
   return (
     <>
       {notifications.hasStopwatch && (
-        <SettingSwitch
+        <SwitchRow
           icon="bell-outline"
-          title={t('phone.settings.stopwatch')}
-          subtitle={t('phone.settings.stopwatchHint')}
+          label={t('phone.settings.stopwatch')}
+          hint={t('phone.settings.stopwatchHint')}
           value={timerNotifications}
           onChange={(on) => save({ timerNotifications: on })}
         />

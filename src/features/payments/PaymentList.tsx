@@ -7,7 +7,7 @@ import { Section } from '../../ui/Card';
 import { useDevice } from '../../ui/Device';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Notice } from '../../ui/notices';
-import { dotted, Row } from '../../ui/Row';
+import { dotted, Row, truncateNote } from '../../ui/Row';
 import { ShortList } from '../../ui/ShortList';
 import { useAppNavigation } from '../navigation';
 
@@ -43,7 +43,7 @@ function PaymentRow({ payment, ledger }: { payment: Payment; ledger: Ledger }): 
     <Row
       leading={<Icon name={icons[kind] ?? 'cash'} />}
       title={t(`payments.kinds.${kind}`)}
-      subtitle={dotted(format.date(payment.receivedOn), ...numbers, payment.note)}
+      subtitle={dotted(format.date(payment.receivedOn), ...numbers, truncateNote(payment.note))}
       value={format.money(gross || payment.amount, currency)}
       caption={
         kind === 'writeOff'

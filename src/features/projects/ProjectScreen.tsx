@@ -3,18 +3,17 @@ import { readProjectHeading } from '../../data/projects/heading';
 import { useLive } from '../../data/useLive';
 import { t } from '../../i18n/text';
 import { ActionMenu } from '../../ui/ActionMenu';
-import { Button } from '../../ui/Button';
 import { Segments } from '../../ui/choices';
 import { useDevice } from '../../ui/Device';
 import { dotted } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Gone } from '../Gone';
-import { useAppNavigation, type RouteProps } from '../navigation';
+import type { RouteProps } from '../navigation';
 import { RevisionsTab } from '../revisions/RevisionsTab';
 import { TasksTab } from '../tasks/TasksTab';
 import { TimeTab } from '../time/TimeTab';
-import { useTimers } from '../time/useTimers';
 import { OverviewTab } from './overview/OverviewTab';
+import { ProjectFooter } from './ProjectFooter';
 import { useProjectActions } from './useProjectActions';
 
 const tabs = { overview: OverviewTab, time: TimeTab, tasks: TasksTab, revisions: RevisionsTab };
@@ -25,9 +24,7 @@ const tabOptions = (Object.keys(tabs) as (keyof typeof tabs)[]).map((value) => (
 
 export function ProjectScreen({ route }: RouteProps<'Project'>): ReactNode {
   const { projectId } = route.params;
-  const navigation = useAppNavigation();
   const { format } = useDevice();
-  const { start, stop } = useTimers();
   const actionsFor = useProjectActions();
   const heading = useLive(readProjectHeading, projectId);
   const [tab, setTab] = useState<keyof typeof tabs>('overview');
@@ -49,27 +46,7 @@ export function ProjectScreen({ route }: RouteProps<'Project'>): ReactNode {
         <Segments tabs label={t('projects.tabs.label')} options={tabOptions} value={tab} onChange={setTab} />
       }
       scrollsItself
-      footer={
-        <>
-          <Button
-            grow
-            emphasis="medium"
-            label={timer ? t('time.stop') : t('time.start')}
-            onPress={() => (timer ? stop(timer) : start({ projectId }))}
-          />
-          <Button
-            grow
-            emphasis="medium"
-            label={t('payments.add')}
-            onPress={() => navigation.navigate('PaymentForm', { projectId })}
-          />
-          <Button
-            grow
-            label={t('invoices.create')}
-            onPress={() => navigation.navigate('InvoiceBuilder', { projectId })}
-          />
-        </>
-      }
+      footer={<ProjectFooter project={project} timer={timer} />}
     >
       <Tab project={project} timer={timer} />
     </Screen>

@@ -6,7 +6,7 @@ import { useLive } from '../../data/useLive';
 import type { Project } from '../../domain/records/project';
 import { matchesSearch } from '../../domain/search';
 import { t } from '../../i18n/text';
-import { Button } from '../../ui/Button';
+import { CollapsibleButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip, ChipChoice } from '../../ui/choices';
 import { useDevice } from '../../ui/Device';
@@ -38,7 +38,13 @@ export function ProjectsScreen(): ReactNode {
     onPress: () => navigation.navigate('ProjectForm', {}),
   } as const;
   const invoices = (
-    <Button emphasis="low" label={t('invoices.title')} onPress={() => navigation.navigate('Invoices', {})} />
+    <CollapsibleButton
+      emphasis="low"
+      labelBreakpoint={270}
+      icon="file-document-outline"
+      label={t('invoices.title')}
+      onPress={() => navigation.navigate('Invoices', {})}
+    />
   );
   if (!projects || !clients) return <Screen kind="tab" title={title} />;
 

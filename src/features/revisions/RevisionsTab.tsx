@@ -7,8 +7,7 @@ import { t } from '../../i18n/text';
 import { Button, IconButton } from '../../ui/Button';
 import { CardSlice } from '../../ui/Card';
 import { useDevice } from '../../ui/Device';
-import { Tile } from '../../ui/figures';
-import { Columns } from '../../ui/layout';
+import { Tile, TileGrid } from '../../ui/figures';
 import { EmptyState } from '../../ui/notices';
 import { dotted, Row } from '../../ui/Row';
 import { ScreenList, ScreenScroll } from '../../ui/Screen';
@@ -49,7 +48,7 @@ export function RevisionsTab({ project }: ProjectAtWork): ReactNode {
       keyExtractor={({ id }) => id}
       ListHeaderComponent={
         <>
-          <Columns>
+          <TileGrid>
             <Tile
               label={t('projects.tabs.revisions')}
               value={format.count(tally.count)}
@@ -62,7 +61,7 @@ export function RevisionsTab({ project }: ProjectAtWork): ReactNode {
                 caption={t('projects.revisions.billedWhenDone')}
               />
             )}
-          </Columns>
+          </TileGrid>
           <Button emphasis="medium" {...add} />
         </>
       }

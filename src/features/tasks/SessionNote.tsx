@@ -17,7 +17,7 @@ export function SessionNote({
 }): ReactNode {
   const note = (
     <CardSlice first={first} last={last}>
-      <EntryRow entry={entry} />
+      <EntryRow entry={entry} showFullNote />
     </CardSlice>
   );
   if (!first) return note;

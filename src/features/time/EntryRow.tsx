@@ -5,13 +5,14 @@ import { hoursAndMinutes, stopwatch } from '../../domain/time/durations';
 import { trackedSeconds } from '../../domain/time/goal';
 import { t } from '../../i18n/text';
 import { useDevice } from '../../ui/Device';
-import { Dot, dotted, Row } from '../../ui/Row';
+import { Dot, dotted, Row, truncateNote } from '../../ui/Row';
 import { useAppNavigation } from '../navigation';
 
 interface Props {
   entry: ListedEntry;
   /** In a day's list the row names its project, and counts only that day's part. Elsewhere it names its day. */
   day?: Span;
+  showFullNote?: boolean;
   trailing?: ReactNode;
 }
 
@@ -23,7 +24,7 @@ function billingNote({ invoiceId, settled, billable }: ListedEntry): string | un
   return billable ? undefined : t('time.notBillable');
 }
 
-export function EntryRow({ entry, day, trailing }: Props): ReactNode {
+export function EntryRow({ entry, day, showFullNote, trailing }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { format, locale } = useDevice();
   const { startedAt } = entry;
@@ -34,7 +35,11 @@ export function EntryRow({ entry, day, trailing }: Props): ReactNode {
     <Row
       leading={day && <Dot color={entry.color} />}
       title={day ? entry.projectName : format.date(dateAt(startedAt, locale.zone))}
-      subtitle={dotted(`${format.time(startedAt)}–${format.time(endedAt)}`, entry.taskTitle, entry.note)}
+      subtitle={dotted(
+        `${format.time(startedAt)}–${format.time(endedAt)}`,
+        entry.taskTitle,
+        showFullNote ? entry.note : truncateNote(entry.note),
+      )}
       value={brief(seconds)}
       caption={seconds < whole ? t('time.ofWhole', { time: brief(whole) }) : billingNote(entry)}
       trailing={trailing}

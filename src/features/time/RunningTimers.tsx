@@ -6,7 +6,7 @@ import { t } from '../../i18n/text';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/notices';
-import { Dot, dotted, Row } from '../../ui/Row';
+import { Dot, dotted, Row, truncateNote } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useAppNavigation } from '../navigation';
 import { useNow } from './useNow';
@@ -24,7 +24,7 @@ export function RunningTimers({ timers }: { timers: readonly ListedEntry[] }): R
             key={timer.id}
             leading={<Dot color={timer.color} />}
             title={timer.projectName}
-            subtitle={dotted(timer.taskTitle, timer.note) || t('time.addNote')}
+            subtitle={dotted(timer.taskTitle, truncateNote(timer.note)) || t('time.addNote')}
             value={<Elapsed timer={timer} />}
             onPress={() => navigation.navigate('EntryForm', { entryId: timer.id })}
             trailing={
@@ -47,7 +47,11 @@ export function RunningTimers({ timers }: { timers: readonly ListedEntry[] }): R
 
 function Elapsed({ timer }: { timer: ListedEntry }): ReactNode {
   const seconds = Math.max(0, useNow(true) - timer.startedAt) / 1000;
-  return <Text kind="figure">{stopwatch(seconds)}</Text>;
+  return (
+    <Text kind="figure" maxFontSizeMultiplier={1.6}>
+      {stopwatch(seconds)}
+    </Text>
+  );
 }
 
 function ForgottenFlag({ timer, onFix }: { timer: ListedEntry; onFix: () => void }): ReactNode {

@@ -86,5 +86,5 @@ export function GoalCard({
 const styles = StyleSheet.create({
   ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   fromTheTop: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  words: { flex: 1 },
+  words: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { t } from '../../i18n/text';
 import { IconButton } from '../Button';
 import { Icon, type IconName } from '../Icon';
+import { Inline } from '../layout';
 import { Text } from '../Text';
 import { radius, space, useTheme } from '../theme';
 
@@ -72,12 +73,22 @@ export function InputBox({
   const [focused, setFocused] = useState(false);
   const focus = (): void => inputRef.current?.focus();
   useImperativeHandle(focusRef, () => ({ focus }));
+  const unit = suffix ? (
+    <Text kind="caption" tone="quiet" style={styles.suffix}>
+      {suffix}
+    </Text>
+  ) : null;
+  // A long value needs the full input width, so `suffix` moves to the label row.
+  const isLongValue = (input.value?.length ?? 0) > 8;
   return (
     <Box hint={hint} error={error} disabled={disabled} focused={focused}>
       <Pressable accessible={false} tabIndex={-1} onPress={focus} style={styles.inside}>
-        <Text kind="caption" tone={error ? 'error' : 'quiet'} aria-hidden>
-          {label}
-        </Text>
+        <Inline spread gap="xs">
+          <Text kind="caption" tone={error ? 'error' : 'quiet'} aria-hidden>
+            {label}
+          </Text>
+          {isLongValue && unit}
+        </Inline>
         <View style={styles.line}>
           <TextInput
             ref={inputRef}
@@ -99,11 +110,7 @@ export function InputBox({
             ]}
             {...input}
           />
-          {suffix ? (
-            <Text kind="small" tone="quiet" style={styles.suffix}>
-              {suffix}
-            </Text>
-          ) : null}
+          {!isLongValue && unit}
         </View>
       </Pressable>
     </Box>

@@ -4,11 +4,12 @@ import type { FieldValues } from 'react-hook-form';
 import { dateAt, type Instant, type PlainDate } from '../../domain/time/calendar';
 import { DatePicker } from '../DatePicker';
 import { useDevice } from '../Device';
-import { Columns, Stack } from '../layout';
+import { Columns } from '../layout';
 import { Text } from '../Text';
 import { TimePicker } from '../TimePicker';
 import { PickBox } from './boxes';
 import { usePickedField, type PickedFieldProps } from './pickedFields';
+import { ScrollOnFocus } from './ScrollOnFocus';
 
 /** A date that is not `required` can be cleared. */
 export function DateField<Values extends FieldValues>(
@@ -16,10 +17,10 @@ export function DateField<Values extends FieldValues>(
 ): ReactNode {
   const { label, hint, disabled, required } = props;
   const { format, today } = useDevice();
-  const { value, error, pick } = usePickedField<Values, PlainDate | null>(props);
+  const { value, error, pick, focusRef } = usePickedField<Values, PlainDate | null>(props);
   const [open, setOpen] = useState(false);
   return (
-    <>
+    <ScrollOnFocus focusRef={focusRef}>
       <PickBox
         label={label}
         text={value ? format.date(value) : undefined}
@@ -33,7 +34,7 @@ export function DateField<Values extends FieldValues>(
       {open && (
         <DatePicker label={label} date={value ?? today} onPick={pick} onClose={() => setOpen(false)} />
       )}
-    </>
+    </ScrollOnFocus>
   );
 }
 
@@ -43,7 +44,7 @@ export function InstantField<Values extends FieldValues>(
 ): ReactNode {
   const { label, timeLabel } = props;
   const { format, locale } = useDevice();
-  const { value, error, pick } = usePickedField<Values, Instant>(props);
+  const { value, error, pick, focusRef } = usePickedField<Values, Instant>(props);
   const [open, setOpen] = useState<'date' | 'time' | null>(null);
   const close = (): void => setOpen(null);
   const local = DateTime.fromMillis(value, { zone: locale.zone });
@@ -55,7 +56,7 @@ export function InstantField<Values extends FieldValues>(
   }
 
   return (
-    <Stack gap="xs">
+    <ScrollOnFocus focusRef={focusRef}>
       <Columns>
         <PickBox
           label={label}
@@ -84,6 +85,6 @@ export function InstantField<Values extends FieldValues>(
           onClose={close}
         />
       )}
-    </Stack>
+    </ScrollOnFocus>
   );
 }

@@ -3,12 +3,12 @@ import type { FieldValues } from 'react-hook-form';
 import { t } from '../../i18n/text';
 import type { Action } from '../Button';
 import { ChipChoice, Segments, type ChoiceProps } from '../choices';
-import { Stack } from '../layout';
 import { PickerSheet, type PickerOption } from '../PickerSheet';
 import { SwitchRow } from '../SwitchRow';
 import { Text } from '../Text';
 import { PickBox } from './boxes';
-import { useField, type FieldProps } from './useField';
+import { ScrollOnFocus } from './ScrollOnFocus';
+import { useField, type Field, type FieldProps } from './useField';
 
 export interface PickedFieldProps<Values extends FieldValues, Value> extends FieldProps<Values, Value> {
   /** Hears what the user picked, but not what the form sets. */
@@ -17,15 +17,15 @@ export interface PickedFieldProps<Values extends FieldValues, Value> extends Fie
 
 export function usePickedField<Values extends FieldValues, Value>(
   props: PickedFieldProps<Values, Value>,
-): { value: Value; error: string | undefined; pick: (value: Value) => void } {
-  const { value, error, onChange } = useField<Values, Value>(props, (picked) =>
+): Omit<Field<Value>, 'onChange'> & { pick: (value: Value) => void } {
+  const { onChange, ...field } = useField<Values, Value>(props, (picked) =>
     props.required && (picked === null || picked === '') ? t('common.errors.choose') : undefined,
   );
   const pick = (picked: Value): void => {
     onChange(picked);
     props.onEdit?.(picked);
   };
-  return { value, error, pick };
+  return { ...field, pick };
 }
 
 export function PickerField<Values extends FieldValues, Value>(
@@ -35,11 +35,11 @@ export function PickerField<Values extends FieldValues, Value>(
   },
 ): ReactNode {
   const { label, hint, disabled, options, action } = props;
-  const { value, error, pick } = usePickedField<Values, Value | null>(props);
+  const { value, error, pick, focusRef } = usePickedField<Values, Value | null>(props);
   const [open, setOpen] = useState(false);
   const text = options.find((option) => option.value === value)?.label;
   return (
-    <>
+    <ScrollOnFocus focusRef={focusRef}>
       <PickBox
         label={label}
         text={text}
@@ -58,7 +58,7 @@ export function PickerField<Values extends FieldValues, Value>(
           onClose={() => setOpen(false)}
         />
       )}
-    </>
+    </ScrollOnFocus>
   );
 }
 
@@ -67,21 +67,21 @@ export function ChoiceField<Values extends FieldValues, Value>(
   props: PickedFieldProps<Values, NoInfer<Value>> & Pick<ChoiceProps<Value>, 'options'> & { chips?: boolean },
 ): ReactNode {
   const { label, hint, disabled, options } = props;
-  const { value, error, pick } = usePickedField<Values, Value>(props);
+  const { value, error, pick, focusRef } = usePickedField<Values, Value>(props);
   if (disabled) {
     const text = options.find((option) => option.value === value)?.label;
     return <PickBox disabled label={label} text={text} hint={hint} />;
   }
   const Choice = props.chips ? ChipChoice : Segments;
   return (
-    <Stack gap="xs">
+    <ScrollOnFocus focusRef={focusRef}>
       <Choice label={label} options={options} value={value} onChange={pick} />
       {error || hint ? (
-        <Text kind="caption" tone={error ? 'error' : 'quiet'}>
+        <Text kind="caption" tone={error ? 'error' : 'quiet'} role={error ? 'alert' : undefined}>
           {error || hint}
         </Text>
       ) : null}
-    </Stack>
+    </ScrollOnFocus>
   );
 }
 

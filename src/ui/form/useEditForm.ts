@@ -10,6 +10,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { t } from '../../i18n/text';
+import { useBlockTapsOnUnmount } from '../DoubleTapGuard';
 import { useFeedback } from '../Feedback';
 import { useAction } from '../useAction';
 
@@ -39,6 +40,7 @@ export function useEditForm<Values extends FieldValues>(initial: Values): EditFo
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const { run, busy, isRunning } = useAction();
+  useBlockTapsOnUnmount();
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
     if (isRunning() || (await confirmDiscard())) navigation.dispatch(data.action);

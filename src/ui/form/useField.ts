@@ -12,7 +12,7 @@ export interface FieldProps<Values extends FieldValues, Value> {
   check?: (value: Value, values: Values) => string | undefined;
 }
 
-interface Field<Value> {
+export interface Field<Value> {
   value: Value;
   onChange: (value: Value) => void;
   error: string | undefined;

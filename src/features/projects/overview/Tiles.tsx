@@ -4,8 +4,7 @@ import { chargeOf } from '../../../domain/projects/terms';
 import { hoursAndMinutes } from '../../../domain/time/durations';
 import { t } from '../../../i18n/text';
 import { useDevice } from '../../../ui/Device';
-import { Tile } from '../../../ui/figures';
-import { Columns } from '../../../ui/layout';
+import { Tile, TileGrid } from '../../../ui/figures';
 import { dotted } from '../../../ui/Row';
 import { scopeText } from '../projectWords';
 
@@ -21,7 +20,7 @@ export function Tiles({ overview }: { overview: Overview }): ReactNode {
   const { project, netPerHour, seconds, revisions, secondsThisPeriod } = overview;
   const { billingModel, budget, currency, includedSeconds } = project;
   return (
-    <Columns>
+    <TileGrid>
       {netPerHour !== null && (
         <Tile
           label={t('projects.overview.netPerHour')}
@@ -52,6 +51,6 @@ export function Tiles({ overview }: { overview: Overview }): ReactNode {
         value={format.money(chargeOf(project) ?? 0, currency)}
         caption={budget ? t('projects.overview.budget', { amount: format.money(budget, currency) }) : ''}
       />
-    </Columns>
+    </TileGrid>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+import { Text } from './Text';
+import { space } from './theme';
 
-/** Quiet words under a card, in line with section titles. */
+/** Secondary text below a card, aligned with section titles. */
 export function Footnote({ children }: { children: string }): ReactNode {
   return (
     <Text kind="caption" tone="quiet" style={styles.inset}>

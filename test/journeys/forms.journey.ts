@@ -1,0 +1,14 @@
+import { expect, test } from '../support/journey';
+
+// The area of a 320 × 568 dp phone that remains above the keyboard.
+test.use({ viewport: { width: 320, height: 315 } });
+
+test('Save scrolls an invalid picker into view', async ({ app, page }) => {
+  await app.open();
+  await app.tap('Add entry');
+  await app.type('Duration', '1');
+  await page.getByRole('switch', { name: 'Billable' }).click();
+  await expect(app.button(/^Project,/)).not.toBeInViewport();
+  await app.tap('Save');
+  await expect(app.text('Choose one to save.')).toBeInViewport();
+});

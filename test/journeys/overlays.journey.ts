@@ -1,0 +1,46 @@
+import { expect, test, type AppInBrowser } from '../support/journey';
+import { aClient, anEntry, aProject } from '../support/records';
+
+const records = { clients: [aClient()], projects: [aProject()], entries: [anEntry()] };
+
+/** Deletes the entry and pauses the clock, so that the snackbar with Undo stays open. */
+async function showSnackbar(app: AppInBrowser) {
+  await app.open({ records });
+  await app.tap(/^Booking API/);
+  await app.button('Delete entry').waitFor();
+  await app.page.clock.pauseAt('2027-01-07T16:00Z');
+  await app.tap('Delete entry');
+}
+
+/** Returns the vertical distance in dp from the snackbar's Undo button down to the button `name`. */
+async function getGapAbove(app: AppInBrowser, name: string) {
+  await app.page.clock.runFor(100);
+  const undoBox = (await app.button('Undo').boundingBox())!;
+  const buttonBox = (await app.button(name).boundingBox())!;
+  return Math.round(buttonBox.y - undoBox.y - undoBox.height);
+}
+
+test('the snackbar is above the floating button', async ({ app }) => {
+  await showSnackbar(app);
+  await expect.poll(() => getGapAbove(app, 'Start timer')).toBe(8);
+});
+
+test('the snackbar moves above the footer of the next screen', async ({ app }) => {
+  await showSnackbar(app);
+  await app.button('Add entry').last().dispatchEvent('click');
+  await expect.poll(() => getGapAbove(app, 'Save')).toBe(20);
+});
+
+test('a double tap on a picker option does not press the Save button behind it', async ({ app, page }) => {
+  await app.open({ records });
+  await app.tap('Add entry');
+  await app.tap(/^Project,/);
+  const option = page.getByRole('dialog').getByRole('button', { name: 'Booking API' });
+  await option.hover();
+  // With the clock paused, both taps fall within the double tap timeout on any machine.
+  await page.clock.pauseAt('2027-01-07T16:00Z');
+  await option.dblclick();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(app.button('Save')).not.toBeFocused();
+  await expect(page.getByRole('alert')).toBeHidden();
+});
