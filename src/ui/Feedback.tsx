@@ -116,7 +116,8 @@ function QuestionDialog({ title, message, cancel, answers }: OpenQuestion): Reac
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', marginHorizontal: space.lg },
+  // On iOS, Paper applies `maxHeight` to a view inside the dialog, so less than 100% would clip the buttons.
+  dialog: { flexShrink: 1, maxHeight: '100%', marginHorizontal: space.lg, marginVertical: space.xl },
   question: { paddingHorizontal: space.xl, paddingBottom: space.md, gap: space.md },
   answers: { justifyContent: 'flex-end' },
   stackedAnswers: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-end' },

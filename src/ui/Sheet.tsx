@@ -36,7 +36,7 @@ export function Sheet({ title, onClose, tall, scrollsItself = tall, rows, childr
           onDismiss={onClose}
           overlayAccessibilityLabel={t('common.cancel')}
           style={styles.backdrop}
-          contentContainerStyle={tall ? styles.tall : styles.short}
+          contentContainerStyle={tall ? styles.fullHeight : styles.short}
         >
           <View
             role="dialog"
@@ -64,7 +64,9 @@ export function Sheet({ title, onClose, tall, scrollsItself = tall, rows, childr
 const styles = StyleSheet.create({
   backdrop: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: space.xl },
   tall: { flex: 1 },
-  short: { flexShrink: 1 },
+  // On iOS, Paper nests a second view in the container. It follows `height` and `maxHeight`, but not `flex`.
+  fullHeight: { height: '100%' },
+  short: { flexShrink: 1, maxHeight: '100%' },
   sheet: { borderTopLeftRadius: space.xl, borderTopRightRadius: space.xl, overflow: 'hidden' },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
   padded: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.md },
