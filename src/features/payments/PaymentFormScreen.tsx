@@ -21,7 +21,7 @@ import { useEditForm, useSuggestion, useValues } from '../../ui/form/useEditForm
 import { useAppNavigation, type RouteProps, type Routes } from '../navigation';
 import {
   detailsOf,
-  firstValues,
+  getInitialValues,
   likelyKind,
   refundedOf,
   type PaymentContext,
@@ -50,7 +50,7 @@ async function readContext(
 
 export function PaymentFormScreen({ route: { params } }: RouteProps<'PaymentForm'>): ReactNode {
   const context = useFirst(readContext, params, useDevice().today);
-  return context && <PaymentForm context={context} wanted={params} />;
+  return context && <PaymentForm context={context} params={params} />;
 }
 
 /** Saved money that came in stays money that came in, and a refund needs something to refund. */
@@ -63,16 +63,16 @@ function kindsFor({ stored, ledger }: PaymentContext): Payment['kind'][] {
 
 function PaymentForm({
   context,
-  wanted,
+  params,
 }: {
   context: PaymentContext;
-  wanted: Routes['PaymentForm'];
+  params: Routes['PaymentForm'];
 }): ReactNode {
   const { project, stored } = context;
   const books = useBooks();
   const navigation = useAppNavigation();
   const { today, services } = useDevice();
-  const form = useEditForm(firstValues(context, wanted, today));
+  const form = useEditForm(getInitialValues(context, params, today));
   const { control } = form;
   const values = useValues(form);
   const { kind, currency, rateCurrency } = values;

@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { readConversion } from '../../data/rates/conversion';
-import { loadReferenceRates } from '../../data/rates/loadReferenceRates';
-import { useBooks, useLive } from '../../data/useLive';
+import { useLive } from '../../data/useLive';
 import { scale } from '../../domain/money/exact';
 import { usualPartsOf } from '../../domain/payments/paymentDetails';
 import { t } from '../../i18n/text';
@@ -10,9 +9,9 @@ import { AmountField } from '../../ui/form/numberFields';
 import { useSuggestion, useValues } from '../../ui/form/useEditForm';
 import { Columns } from '../../ui/layout';
 import { Notice } from '../../ui/notices';
-import { useAttempt } from '../../ui/useAction';
 import { CurrencyField } from '../currencies/CurrencyField';
-import { detailsOf, refundedOf, type PaymentFieldsProps } from './paymentValues';
+import { detailsOf, getExpectedAmount, refundedOf, type PaymentFieldsProps } from './paymentValues';
+import { SettlesField } from './SettlesField';
 
 /** Money coming in. "You receive" follows the amount until the user types their own. */
 export function ReceiptFields({ form, ...context }: PaymentFieldsProps): ReactNode {
@@ -20,7 +19,21 @@ export function ReceiptFields({ form, ...context }: PaymentFieldsProps): ReactNo
   const { control } = form;
   const { format } = useDevice();
   const values = useValues(form);
-  const { amount, receive, currency } = values;
+  const { amount, receive, currency, invoiceId, receivedOn } = values;
+  const isForeignCurrency = currency !== project.currency;
+
+  // Until the user types an amount, it is the amount due, converted to the chosen currency.
+  const expectedAmount = stored || values.kind === 'tip' ? 0 : getExpectedAmount(ledger, invoiceId);
+  const [isAmountEdited, setAmountEdited] = useState(Boolean(stored) || form.getFieldState('amount').isDirty);
+  const conversion = useLive(
+    readConversion,
+    { amount: expectedAmount, currency: project.currency },
+    currency,
+    receivedOn,
+  );
+  const suggestedAmount = isForeignCurrency ? conversion?.amount : expectedAmount;
+  useSuggestion(form, 'amount', isAmountEdited ? undefined : suggestedAmount || null);
+
   const [commissionFrom, setCommissionFrom] = useState<'project' | 'stored' | 'user'>(
     stored ? 'stored' : 'project',
   );
@@ -46,6 +59,7 @@ export function ReceiptFields({ form, ...context }: PaymentFieldsProps): ReactNo
           required
           aboveZero
           autoFocus={amount === null}
+          onEdit={() => setAmountEdited(true)}
           hint={usual.tax > 0 ? t('payments.form.tax', money(usual.tax)) : undefined}
           check={(paid) =>
             (paid ?? 0) < refunded ? t('payments.form.belowRefunded', money(refunded)) : undefined
@@ -73,49 +87,22 @@ export function ReceiptFields({ form, ...context }: PaymentFieldsProps): ReactNo
           }}
         />
       )}
-      <Columns>
-        <CurrencyField
-          control={control}
-          name="currency"
-          label={t('common.fields.currency')}
-          {...(refunded > 0 && { disabled: true, hint: t('payments.form.lockedByRefund') })}
-          onEdit={() => form.setValue('rateToReporting', null)}
+      <CurrencyField
+        control={control}
+        name="currency"
+        label={t('common.fields.currency')}
+        {...(refunded > 0 && { disabled: true, hint: t('payments.form.lockedByRefund') })}
+        onEdit={() => form.setValue('rateToReporting', null)}
+      />
+      {isForeignCurrency && (
+        <SettlesField
+          key={currency}
+          form={form}
+          {...context}
+          expectedAmount={expectedAmount}
+          isAmountEdited={isAmountEdited}
         />
-        {currency !== project.currency && <SettlesField key={currency} form={form} {...context} />}
-      </Columns>
+      )}
     </>
-  );
-}
-
-/** How much of the project's own currency the payment is worth, prefilled when there is a rate. */
-function SettlesField({ form, project, stored }: PaymentFieldsProps): ReactNode {
-  const books = useBooks();
-  const { format, services } = useDevice();
-  const attempt = useAttempt();
-  const { amount, currency, receivedOn, settles } = useValues(form);
-  const [isOwn, setIsOwn] = useState(stored?.currency === currency && stored.settles !== null);
-  const converted = useLive(readConversion, { amount: amount ?? 0, currency }, project.currency, receivedOn);
-  useSuggestion(form, 'settles', isOwn ? undefined : converted?.amount || null);
-
-  // The books hold rates only for currencies in use, and this may be the first use.
-  const loadRates = useEffectEvent(() =>
-    attempt(() => loadReferenceRates(books, services.rates, [currency])),
-  );
-  useEffect(() => void loadRates(), []);
-
-  const atRate =
-    !isOwn && converted?.rateDate
-      ? t('payments.form.settlesAtRate', { date: format.date(converted.rateDate) })
-      : undefined;
-  return (
-    <AmountField
-      control={form.control}
-      name="settles"
-      label={t('payments.form.settles')}
-      currency={project.currency}
-      aboveZero
-      hint={settles === null && (isOwn || converted === null) ? t('payments.form.settlesUnknown') : atRate}
-      onEdit={() => setIsOwn(true)}
-    />
   );
 }

@@ -37,10 +37,16 @@ export function refundedOf({ ledger, stored }: PaymentContext, paymentId: string
   return sumOf(getRefunds(ledger, paymentId), ({ id, amount }) => (id === stored?.id ? 0 : amount));
 }
 
+/** The amount due on the invoice or, with a null `invoiceId`, on the whole project, in the project's currency. */
+export function getExpectedAmount(ledger: Ledger, invoiceId: string | null): Minor {
+  const invoice = ledger.invoices.find(({ id }) => id === invoiceId);
+  return invoice ? getAmountDue(ledger, invoice) : remainderOf(ledger);
+}
+
 /** A new payment starts as the full amount of the oldest unpaid invoice, or else of all that is owed. */
-export function firstValues(
+export function getInitialValues(
   context: PaymentContext,
-  wanted: Routes['PaymentForm'],
+  params: Routes['PaymentForm'],
   today: PlainDate,
 ): PaymentValues {
   const { project, ledger, stored, reportingCurrency } = context;
@@ -54,12 +60,12 @@ export function firstValues(
       rateCurrency: stored.rateCurrency ?? reportingCurrency,
     };
   }
-  const invoice = ledger.invoices.find(({ id }) => id === wanted.invoiceId) ?? oldestUnpaid(ledger);
-  const refunded = ledger.payments.find(({ id }) => id === wanted.refundOf);
-  const owed = invoice ? getAmountDue(ledger, invoice) : remainderOf(ledger);
+  const invoice = ledger.invoices.find(({ id }) => id === params.invoiceId) ?? oldestUnpaid(ledger);
+  const refunded = ledger.payments.find(({ id }) => id === params.refundOf);
+  const expectedAmount = getExpectedAmount(ledger, invoice?.id ?? null);
   return {
-    kind: refunded ? 'refund' : wanted.writeOff ? 'writeOff' : 'partial',
-    amount: (refunded ? refunded.amount - refundedOf(context, refunded.id) : owed) || null,
+    kind: refunded ? 'refund' : params.writeOff ? 'writeOff' : 'partial',
+    amount: (refunded ? refunded.amount - refundedOf(context, refunded.id) : expectedAmount) || null,
     receive: null,
     currency: (refunded ?? project).currency,
     receivedOn: today,

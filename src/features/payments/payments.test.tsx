@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
-import { aClient, aPayment, aProject } from '../../../test/support/records';
+import { screen, waitFor } from '@testing-library/react-native';
+import { aClient, anInvoice, aPayment, aProject } from '../../../test/support/records';
 import { expectFigures, openProject, renderApp, tap, type } from '../../../test/support/renderApp';
+import { saveManualRate } from '../../data/rates/manualRates';
 import type { Payment } from '../../domain/records/payment';
 
 async function open(...payments: Payment[]) {
@@ -10,12 +11,16 @@ async function open(...payments: Payment[]) {
   return app;
 }
 
-async function payIn(currency: string, amount: string) {
+async function openWithBrlRate() {
+  const { books } = await open();
+  await saveManualRate(books, { id: 'rate', base: 'USD', quote: 'BRL', rate: '5.319', date: '2027-01-07' });
+}
+
+async function startPaymentIn(currency: string) {
   await tap('Add payment');
   await tap(/^Currency,/);
   await type('Search', currency);
   await tap(currency);
-  await type('Client paid', amount);
 }
 
 test('editing what you receive sets the commission', async () => {
@@ -43,27 +48,57 @@ test('a saved payment keeps its commission until the user asks to correct it', a
   await expectFigures({ Net: '$180.00' });
 });
 
-test('what another currency settles is prefilled when there is a rate', async () => {
-  const { books } = await open();
-  await books.write((transaction) =>
-    transaction.insert('manualRates', {
-      id: 'rate',
-      base: 'USD',
-      quote: 'BRL',
-      rate: '5.319',
-      date: '2027-01-07',
-    }),
-  );
-  await payIn('BRL', '3191.40');
-  expect(await screen.findByDisplayValue('600.00')).toBe(screen.getByLabelText('Settles'));
+test('Settles is prefilled with the converted amount', async () => {
+  await openWithBrlRate();
+  await startPaymentIn('BRL');
+  await type('Client paid', '1595.70');
+  await screen.findByDisplayValue('300.00');
   await tap('Save');
 
-  await expectFigures({ Outstanding: '$0.00', Net: '$540.00' });
+  await expectFigures({ Outstanding: '$300.00', Net: '$270.00' });
+});
+
+test('changing the currency converts the prefilled amount', async () => {
+  await openWithBrlRate();
+  await startPaymentIn('BRL');
+
+  expect(await screen.findByDisplayValue(/^3,?191\.40$/)).toBe(screen.getByLabelText('Client paid'));
+  expect(screen.getByLabelText('Settles')).toHaveDisplayValue('600.00');
+});
+
+test('changing to a currency without a rate clears the prefilled amount', async () => {
+  await open();
+  await startPaymentIn('LKR');
+
+  await waitFor(() => expect(screen.getByLabelText('Client paid')).toHaveDisplayValue(''));
+});
+
+test('a payment that differs only by the bank’s rate can settle the amount due in full', async () => {
+  await openWithBrlRate();
+  await startPaymentIn('BRL');
+  await type('Client paid', '3100');
+  await tap(/close to the \$600\.00 due/);
+  await tap('Save');
+
+  await expectFigures({ Outstanding: '$0.00' });
+});
+
+test('a write-off cannot exceed the amount due on its invoice', async () => {
+  const project = aProject({ billingModel: 'fixed', price: 60_000 });
+  await renderApp({ records: { clients: [aClient()], projects: [project], invoices: [anInvoice()] } });
+  await openProject();
+  await tap('Add payment');
+  await tap('Write-off', 'radio');
+  await type('Written off', '101');
+  await tap('Save');
+
+  expect(screen.getByText('Only $100.00 is still owed.')).toBeOnTheScreen();
 });
 
 test('with no rate the payment saves, and settles once it is filled in', async () => {
   await open();
-  await payIn('LKR', '50000');
+  await startPaymentIn('LKR');
+  await type('Client paid', '50000');
   await tap('Save');
   await expectFigures({ Outstanding: '$600.00' });
 

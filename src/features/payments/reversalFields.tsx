@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { owedOn } from '../../domain/payments/ledger';
+import { getAmountDue, owedOn } from '../../domain/payments/ledger';
 import { withoutPayment } from '../../domain/payments/ledgerChanges';
-import { remainderOf } from '../../domain/payments/takings';
 import { isReceipt } from '../../domain/records/payment';
 import { t } from '../../i18n/text';
 import { useDevice } from '../../ui/Device';
@@ -62,7 +61,8 @@ export function WriteOffField({ form, project, ledger, stored }: PaymentFieldsPr
   const { format } = useDevice();
   const { invoiceId, currency } = useValues(form);
   const open = stored ? withoutPayment(ledger, stored.id) : ledger;
-  const most = Math.max(invoiceId ? remainderOf(open) : owedOn(open), stored?.amount ?? 0);
+  const invoice = open.invoices.find(({ id }) => id === invoiceId);
+  const maxAmount = Math.max(invoice ? getAmountDue(open, invoice) : owedOn(open), stored?.amount ?? 0);
   useSuggestion(form, 'currency', project.currency);
   return (
     <AmountField
@@ -73,8 +73,8 @@ export function WriteOffField({ form, project, ledger, stored }: PaymentFieldsPr
       required
       aboveZero
       check={(amount) =>
-        (amount ?? 0) > most
-          ? t('payments.form.writeOffTooLarge', { amount: format.money(most, currency) })
+        (amount ?? 0) > maxAmount
+          ? t('payments.form.writeOffTooLarge', { amount: format.money(maxAmount, currency) })
           : undefined
       }
     />

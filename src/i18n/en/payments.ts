@@ -33,6 +33,8 @@ export const payments = {
     settles: 'Settles',
     settlesAtRate: 'At the rate of {{date}}. Correct it to what you agreed.',
     settlesUnknown: 'Rate missing. It settles nothing until you fill this in.',
+    nearAmountDue: 'That is close to the {{amount}} due. The bank’s rate may explain the difference.',
+    settleInFull: 'Settle in full',
     invoice: 'Invoice',
     noInvoice: 'No invoice',
     refundOf: 'Refund of',
