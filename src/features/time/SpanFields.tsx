@@ -11,6 +11,8 @@ import type { EditForm } from '../../ui/form/useEditForm';
 
 export type EntryValues = Omit<EntryDetails, 'endedAt'> & { endedAt: Instant; seconds: number | null };
 
+const truncateToMinute = (instant: Instant): Instant => instant - (instant % 60_000);
+
 function durationError(seconds: number | null, { startedAt, endedAt }: EntryValues): string | undefined {
   // An end before the start is reported at the end's own field.
   if (!seconds) return endedAt < startedAt ? undefined : t('time.form.noLength');
@@ -35,8 +37,12 @@ export function SpanFields({ form, endsNow }: { form: EditForm<EntryValues>; end
     else setValue('endedAt', startedAt + length, { shouldValidate: true });
   }
 
-  function measure(): void {
-    const { startedAt, endedAt } = getValues();
+  /** The pickers show whole minutes, so a timer's hidden seconds are dropped once either end is edited. */
+  function recalculateDuration(): void {
+    const startedAt = truncateToMinute(getValues('startedAt'));
+    const endedAt = truncateToMinute(getValues('endedAt'));
+    setValue('startedAt', startedAt);
+    setValue('endedAt', endedAt);
     setHeld({ end: false, duration: false });
     setValue('seconds', endedAt > startedAt ? (endedAt - startedAt) / 1000 : null);
     void trigger(['endedAt', 'seconds']);
@@ -44,7 +50,7 @@ export function SpanFields({ form, endsNow }: { form: EditForm<EntryValues>; end
 
   function moveStart(startedAt: Instant): void {
     // Another date moves the whole entry, while another time alone corrects its length.
-    if (!held.duration && dateAt(startedAt, zone) === startDate) return measure();
+    if (!held.duration && dateAt(startedAt, zone) === startDate) return recalculateDuration();
     setHeld({ ...held, end: false });
     setValue('endedAt', startedAt + (getValues('seconds') ?? 0) * 1000, { shouldValidate: true });
   }
@@ -73,7 +79,7 @@ export function SpanFields({ form, endsNow }: { form: EditForm<EntryValues>; end
         label={t('time.form.endDate')}
         timeLabel={t('time.form.endTime')}
         check={(end, { startedAt }) => (end < startedAt ? t('time.form.endNotAfterStart') : undefined)}
-        onEdit={measure}
+        onEdit={recalculateDuration}
       />
     </>
   );

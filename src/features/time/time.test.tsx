@@ -99,3 +99,18 @@ test('a weekday with a goal of 0 is a day off', async () => {
   ]);
   expect(await screen.findByText('Day off')).toBeOnTheScreen();
 });
+
+test('editing the end time of a timer entry drops its hidden seconds', async () => {
+  const { books } = await renderApp({
+    records: { ...basics, entries: [anEntry({ startedAt: at('2027-01-07T09:00:07') })] },
+  });
+  await tap('09:00–10:00');
+  await tap(/^End time/);
+  await tap('13', 'radio');
+  await tap(':15', 'radio');
+  await tap('Save');
+
+  expect(await books.list('entries')).toMatchObject([
+    { startedAt: at('2027-01-07T09:00'), endedAt: at('2027-01-07T13:15') },
+  ]);
+});
