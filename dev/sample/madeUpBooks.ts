@@ -95,6 +95,7 @@ export class MadeUpBooks {
       client,
       settings,
       takenNumbers: new Set<string>(),
+      availableRefundCredit: 0,
       entries: job.unbilled,
       revisions: own(records.revisions).filter(
         ({ id, status, extraCharge }) => status === 'done' && extraCharge > 0 && !this.invoiceOf.has(id),

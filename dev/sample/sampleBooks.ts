@@ -20,6 +20,7 @@ import { seededChance } from './chance';
 import { MadeUpBooks, type Job } from './madeUpBooks';
 
 const MINUTE = 60_000;
+const TIME_LAYOUT = { grouping: 'task', rounding: 'exact', timesheet: false } as const;
 
 /** Two years of a freelancer's work in five currencies, up to now. */
 export function sampleBooks(now: Instant, locale: DeviceLocale): MadeUpBooks {
@@ -38,7 +39,12 @@ export function sampleBooks(now: Instant, locale: DeviceLocale): MadeUpBooks {
   );
   made.records.platforms.push(...platforms);
   made.records.clients.push(
-    ...clients.map((client) => ({ ...clientDefaults, ...client, createdAt: Date.parse(ago(730)) })),
+    ...clients.map((client) => ({
+      ...clientDefaults,
+      ...client,
+      timeLayout: TIME_LAYOUT,
+      createdAt: Date.parse(ago(730)),
+    })),
   );
 
   const jobs = engagements.flatMap((engagement, color) => {

@@ -98,6 +98,7 @@ export function anInvoice(fields: Partial<Invoice> = {}, document: Partial<Invoi
     issueDate: '2027-01-07',
     dueDate: '2027-01-21',
     currency: 'USD',
+    refundCredit: 0,
     preTax: 10_000,
     total: 10_000,
     slice: 0,

@@ -10,7 +10,7 @@ import { readOverview } from '../projects/overview';
 import { readClientProjects, readProjectList } from '../projects/projectList';
 import { updateProject } from '../projects/projects';
 import { deleteEntry } from '../time/entries';
-import { setPeriodWaived } from './periods';
+import { readPeriodSeconds, setPeriodWaived } from './periods';
 
 const TODAY = '2027-01-07';
 
@@ -136,7 +136,8 @@ describe('retainer', () => {
 
   test('this period’s hours are cut at its first midnight', async () => {
     const { books } = await open(retainer(50_000, '2026-11-06'), { entries: [hours(4, '2027-01-05T22:00')] });
-    expect(await readOverview(books, 'project', TODAY, 'UTC')).toMatchObject({ secondsThisPeriod: 7200 });
+    const period = { startsOn: '2027-01-06', nextStartsOn: '2027-02-06', fee: 50_000 };
+    expect(await readPeriodSeconds(books, 'project', period, 'UTC')).toBe(7200);
   });
 });
 
@@ -154,7 +155,7 @@ describe('several projects', () => {
     'a sub-project of %i rolls up in its own currency, and the budget warns at %s',
     async (subPrice, warning) => {
       const books = await booksWith({ clients: [aClient()], projects: family(subPrice) });
-      const { project, totals } = (await readOverview(books, 'project', TODAY, 'UTC'))!;
+      const { project, totals } = (await readOverview(books, 'project', TODAY))!;
 
       expect(totals).toMatchObject([
         { currency: 'USD', billed: 60_000 + subPrice },
@@ -184,7 +185,7 @@ test('net per hour counts unbillable time, but nothing that was settled elsewher
   const payments = [aPayment({ amount: 12_000, commission: 2000 }), aPayment({ receivedOn: '2026-12-31' })];
   const { books } = await open(aProject({ settledThrough: '2026-12-31' }), { entries, payments });
 
-  expect(await readOverview(books, 'project', TODAY, 'UTC')).toMatchObject({
+  expect(await readOverview(books, 'project', TODAY)).toMatchObject({
     netPerHour: 2500,
     figures: { paid: 12_000, overpaid: 0 },
     takings: { net: 20_000 },

@@ -34,7 +34,7 @@ const paysForWork = (payment: string): string =>
 
 const WITH_SUMS = `select projects.*,
   (select name from clients where id = clientId) as clientName,
-  (select total(preTax) from invoices where projectId = projects.id and status = 'issued') as invoiced,
+  (select total(preTax + refundCredit) from invoices where projectId = projects.id and status = 'issued') as invoiced,
   (select total(slice) from invoices where projectId = projects.id and status = 'issued') as invoicedOfPrice,
   (select total(extraCharge) from revisions
     where projectId = projects.id and status = 'done' and invoiceId is null) as unbilledRevisions,

@@ -110,6 +110,67 @@ describe('refunds and write-offs', () => {
   });
 });
 
+describe('a refund before invoicing', () => {
+  async function createRefundedDeposit() {
+    const project = await open(100_000);
+    await project.refund(30_000, await project.pay(50_000, { kind: 'deposit' }));
+    return project;
+  }
+
+  test('is deducted from the next invoice', async () => {
+    const { issue, invoice } = await createRefundedDeposit();
+
+    expect(await invoice(await issue())).toMatchObject({ refundCredit: 30_000, total: 70_000, due: 50_000 });
+  });
+
+  test('is deducted before tax, so paying the invoice leaves no balance', async () => {
+    const { issue, invoice, pay, figures } = await createRefundedDeposit();
+    const invoiceId = await issue(withVat);
+    await pay((await invoice(invoiceId)).due, { invoiceId });
+
+    expect(await figures()).toMatchObject({ billed: 70_000, paid: 70_000, tax: 13_300 });
+  });
+
+  test('is deducted once across several invoices', async () => {
+    const { issue, invoice } = await createRefundedDeposit();
+    const firstInvoice = await invoice(await issue({ slice: { kind: 'amount', amount: 20_000 } }));
+    const secondInvoice = await invoice(await issue());
+
+    expect([firstInvoice.refundCredit, secondInvoice.refundCredit]).toEqual([20_000, 10_000]);
+  });
+
+  test('is deducted again after the invoice is voided', async () => {
+    const { books, issue, invoice } = await createRefundedDeposit();
+    await voidInvoice(books, await issue(), TODAY);
+
+    expect((await invoice(await issue())).due).toBe(50_000);
+  });
+
+  test('is not deducted where it returned an overpayment', async () => {
+    const { issue, invoice, pay, refund } = await open(100_000);
+    await refund(20_000, await pay(120_000));
+
+    expect(await invoice(await issue())).toMatchObject({ refundCredit: 0, due: 0 });
+  });
+});
+
+test('a refund of an invoiced payment is not deducted from the next invoice', async () => {
+  const { issue, invoice, pay, refund } = await open(100_000);
+  const invoiceId = await issue({ slice: { kind: 'percent', percent: '50' } });
+  await refund(30_000, await pay(50_000, { invoiceId }));
+
+  expect(await invoice(await issue())).toMatchObject({ refundCredit: 0, due: 50_000 });
+});
+
+test('an invoice that was partly paid and then written off is not reported as paid', async () => {
+  const { issue, invoice, pay } = await open(150_000);
+  const invoiceId = await issue();
+  await pay(50_000, { invoiceId });
+  await pay(100_000, { kind: 'writeOff', invoiceId });
+
+  expect((await invoice(invoiceId)).standing).toBe('partWrittenOff');
+});
+
 describe('paying invoices', () => {
   test('an excess goes on to the next unpaid invoice, and deleting the payment reopens both', async () => {
     const { issue, invoice, pay, remove } = await open(400_000);

@@ -1,6 +1,7 @@
-import { billablePeriods, type RetainerPeriod } from '../../domain/billing/retainer';
+import { billablePeriods, daysOf, type RetainerPeriod } from '../../domain/billing/retainer';
 import type { Project } from '../../domain/records/project';
-import type { PlainDate } from '../../domain/time/calendar';
+import { spanOfDates, type PlainDate } from '../../domain/time/calendar';
+import { MAX_ENTRY_MS } from '../../domain/time/durations';
 import type { Books } from '../store/books';
 import type { Reader } from '../store/reader';
 import { newId } from '../store/transaction';
@@ -23,6 +24,22 @@ export async function readPeriods(
     ...period,
     state: states.get(period.startsOn) ?? 'open',
   }));
+}
+
+/** The project's stopped time within the period, clipped at its first and last midnight. */
+export async function readPeriodSeconds(
+  reader: Reader,
+  projectId: string,
+  period: RetainerPeriod,
+  zone: string,
+): Promise<number> {
+  const { start, end } = spanOfDates(daysOf(period), zone);
+  const rows = await reader.rows<{ seconds: number }>(
+    `select total(min(endedAt, ?) - max(startedAt, ?)) / 1000 as seconds from entries
+     where projectId = ? and startedAt > ? and startedAt < ? and endedAt > ?`,
+    [end, start, projectId, start - MAX_ENTRY_MS, end, start],
+  );
+  return rows[0]?.seconds ?? 0;
 }
 
 /** An invoiced period is left as it is: its unique index refuses a waiver. */

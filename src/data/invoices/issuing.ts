@@ -9,7 +9,7 @@ import type { LineWording } from '../../domain/invoicing/offers';
 import { withInvoice } from '../../domain/payments/ledgerChanges';
 import { SETTINGS_ID } from '../../domain/records/settings';
 import { Refusal } from '../../domain/refusal';
-import { dateAt, daysBetween, type Instant } from '../../domain/time/calendar';
+import { dateAt, type Instant } from '../../domain/time/calendar';
 import { prepareLedger } from '../billing/ledgers';
 import type { Books } from '../store/books';
 import { newId, type Transaction } from '../store/transaction';
@@ -41,18 +41,16 @@ function prepareLinks(
 }
 
 /** The client's next invoice starts from this one's choices, and the sequence carries on from its number. */
-function prepareNextTime(
+function prepareNextInvoiceDefaults(
   transaction: Transaction,
   { client, settings }: InvoiceSource,
   request: InvoiceRequest,
   { invoice }: Composition,
 ): void {
   const { grouping, rounding, timesheet, taxes } = request;
-  const termsDays = daysBetween(invoice.issueDate, invoice.dueDate);
   transaction.update('clients', client.id, {
     timeLayout: { grouping, rounding, timesheet },
     defaultTaxes: taxes,
-    termsDays: termsDays === settings.termsDays ? null : termsDays,
   });
   transaction.update('settings', SETTINGS_ID, {
     business: invoice.document.seller,
@@ -80,7 +78,7 @@ export function issueInvoice(
     transaction.insert('invoices', invoice);
     prepareLinks(transaction, projectId, invoice.id, composition);
     prepareLedger(transaction, source.ledger, withInvoice(source.ledger, invoice, composition.useReceived));
-    prepareNextTime(transaction, source, request, composition);
+    prepareNextInvoiceDefaults(transaction, source, request, composition);
     return invoice.id;
   });
 }

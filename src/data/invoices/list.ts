@@ -77,6 +77,14 @@ export function readUnpaidInvoices(reader: Reader, today: PlainDate): Promise<Li
   );
 }
 
+export async function readLatestDraftId(reader: Reader, projectId: string): Promise<string | null> {
+  const [draft] = await reader.rows<{ id: string }>(
+    `select id from invoices where projectId = ? and status = 'draft' order by createdAt desc limit 1`,
+    [projectId],
+  );
+  return draft?.id ?? null;
+}
+
 export interface OpenInvoice {
   invoice: Invoice;
   listed: ListedInvoice;

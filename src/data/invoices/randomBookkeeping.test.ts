@@ -135,9 +135,11 @@ async function checkInvoices(books: Books, model: Model) {
   const lines = issued.flatMap(({ document }) => document.lines);
   expect(new Map(invoices.map(({ id, document }) => [id, document]))).toEqual(model.documents);
   expect(new Set(invoices.map(({ number }) => number)).size).toBe(invoices.length);
-  for (const { document, total } of invoices) {
+  for (const { document, refundCredit, total } of invoices) {
     expect(total).toBe(
-      sumOf([...document.lines, ...document.taxes], ({ amount }) => amount) - document.discountAmount,
+      sumOf([...document.lines, ...document.taxes], ({ amount }) => amount) -
+        document.discountAmount -
+        refundCredit,
     );
   }
 

@@ -1,6 +1,7 @@
 import type { InvoiceSource } from '../../domain/invoicing/compose';
 import type { UnbilledEntry } from '../../domain/invoicing/offers';
 import type { Ledger } from '../../domain/payments/ledger';
+import { getUninvoicedRefundCredit } from '../../domain/payments/takings';
 import type { Project } from '../../domain/records/project';
 import { dateFinder, type PlainDate } from '../../domain/time/calendar';
 import { readBilledProject } from '../billing/billedProjects';
@@ -29,6 +30,14 @@ export async function readTakenNumbers(reader: Reader): Promise<Set<string>> {
   return new Set(rows.map(({ numberKey }) => numberKey));
 }
 
+async function readUsedRefundCredit(reader: Reader, projectId: string): Promise<number> {
+  const rows = await reader.rows<{ amount: number }>(
+    `select total(refundCredit) as amount from invoices where projectId = ? and status = 'issued'`,
+    [projectId],
+  );
+  return rows[0]?.amount ?? 0;
+}
+
 export async function readInvoiceSource(
   reader: Reader,
   projectId: string,
@@ -37,20 +46,22 @@ export async function readInvoiceSource(
 ): Promise<InvoiceSource & { ledger: Ledger }> {
   const billed = await readBilledProject(reader, projectId, today);
   const { project, figures } = billed;
-  const [client, settings, takenNumbers, entries, revisions, periods, ledger] = await Promise.all([
-    reader.get('clients', project.clientId),
-    readSettings(reader),
-    readTakenNumbers(reader),
-    readUnbilledEntries(reader, project, zone),
-    reader.list(
-      'revisions',
-      `where projectId = ? and status = 'done' and invoiceId is null and extraCharge > 0
+  const [client, settings, takenNumbers, entries, revisions, periods, ledger, usedRefundCredit] =
+    await Promise.all([
+      reader.get('clients', project.clientId),
+      readSettings(reader),
+      readTakenNumbers(reader),
+      readUnbilledEntries(reader, project, zone),
+      reader.list(
+        'revisions',
+        `where projectId = ? and status = 'done' and invoiceId is null and extraCharge > 0
        order by requestedOn, createdAt`,
-      [projectId],
-    ),
-    readPeriods(reader, project, today),
-    readLedgerOf(reader, billed),
-  ]);
+        [projectId],
+      ),
+      readPeriods(reader, project, today),
+      readLedgerOf(reader, billed),
+      readUsedRefundCredit(reader, projectId),
+    ]);
   return {
     project,
     client,
@@ -59,6 +70,7 @@ export async function readInvoiceSource(
     entries,
     revisions,
     ledger,
+    availableRefundCredit: Math.max(0, getUninvoicedRefundCredit(ledger) - usedRefundCredit),
     periods: periods.filter(({ state }) => state === 'open'),
     priceLeft: project.billingModel === 'fixed' ? figures.unbilledWork : 0,
   };

@@ -26,7 +26,7 @@ export const indexes: Partial<Record<Table, Record<string, Index>>> = {
   closedPeriods: { once: { on: 'projectId, startsOn', unique: true } },
   invoices: {
     number: { on: 'numberKey', unique: true },
-    byProject: { on: 'projectId, status, preTax, slice, total, id' },
+    byProject: { on: 'projectId, status, preTax, refundCredit, slice, total, id' },
   },
   payments: { byProject: { on: 'projectId, createdAt' }, byDate: { on: 'receivedOn' } },
   allocations: {

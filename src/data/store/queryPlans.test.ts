@@ -41,7 +41,7 @@ test.each<[string, Read]>([
   ['readPartialLedger', (reader) => readPartialLedger(reader, aProject(), 'new-payment')],
   ['readProjectList', (reader) => readProjectList(reader, TODAY)],
   ['readProjectHeading', (reader) => readProjectHeading(reader, 'project')],
-  ['readOverview', (reader) => readOverview(reader, 'project', TODAY, 'UTC')],
+  ['readOverview', (reader) => readOverview(reader, 'project', TODAY)],
   ['readProjectEntries', (reader) => readProjectEntries(reader, 'project', 50)],
   ['readTimedTasks', (reader) => readTimedTasks(reader, 'project')],
   ['readInvoiceSource', (reader) => readInvoiceSource(reader, 'project', TODAY, 'UTC')],

@@ -103,7 +103,8 @@ export function consistencyRules({ projects, invoices, payments, allocations }: 
       rule(
         'wrongTotal',
         'preTax',
-        ({ document, preTax }) => preTax === document.subtotal - document.discountAmount,
+        ({ document, refundCredit, preTax }) =>
+          preTax === document.subtotal - document.discountAmount - refundCredit,
       ),
       rule(
         'wrongTotal',

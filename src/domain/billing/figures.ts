@@ -6,6 +6,7 @@ import { billablePeriods } from './retainer';
 
 /** The sums of a project's stored records. All amounts are before tax. */
 export interface BillingFacts {
+  /** Before the invoices' refund credit, which `credited` already contains. */
   invoiced: Minor;
   invoicedOfPrice: Minor;
   unbilledTime: { seconds: number; rate: Minor }[];

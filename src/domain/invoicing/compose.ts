@@ -8,13 +8,14 @@ import type { Settings } from '../records/settings';
 import { addDays, type DateRange, type PlainDate } from '../time/calendar';
 import { expandNumber, numberKeyOf, proposeNumber } from './numbering';
 import { offersFor, type LineWording, type Offer, type UnbilledWork } from './offers';
-import { totalsOf } from './totals';
+import { calculateTotals } from './totals';
 
 /** All that an invoice is made from. */
 export interface InvoiceSource extends UnbilledWork {
   client: Client;
   settings: Settings;
   takenNumbers: ReadonlySet<string>;
+  availableRefundCredit: Minor;
 }
 
 export type InvoiceRequest = InvoiceChoices &
@@ -40,7 +41,7 @@ export interface Composition {
   problems: InvoiceProblem[];
 }
 
-function termsOf({ client, settings }: InvoiceSource): number {
+function getTermsDays({ client, settings }: InvoiceSource): number {
   return client.termsDays ?? settings.termsDays;
 }
 
@@ -50,9 +51,9 @@ export function firstRequest(source: InvoiceSource, today: PlainDate): InvoiceRe
   return {
     number: proposeNumber(settings, today, takenNumbers),
     issueDate: today,
-    dueDate: addDays(today, termsOf(source)),
+    dueDate: addDays(today, getTermsDays(source)),
     businessName: settings.business.name,
-    ...(client.timeLayout ?? { grouping: 'task', rounding: 'exact', timesheet: false }),
+    ...(client.timeLayout ?? { grouping: 'rate', rounding: 'exact', timesheet: false }),
     from: null,
     to: null,
     leftOut: [],
@@ -104,7 +105,13 @@ export function composeInvoice(
     amount: times(line.unitPrice, line.quantity),
   }));
   const lines = [...taken.map(({ line }) => line), ...freeLines];
-  const { preTax, total, ...totals } = totalsOf(lines, discount, request.taxes);
+  const useReceived = request.useReceived ?? !leavesEarlierWorkOut(source, request.from, left, taken);
+  const { refundCredit, preTax, total, ...totals } = calculateTotals(
+    lines,
+    discount,
+    request.taxes,
+    useReceived ? source.availableRefundCredit : 0,
+  );
   const slice = sumOf(taken, ({ kind, line }) => (kind === 'price' ? line.amount : 0));
   const number = expandNumber(request.number, settings.invoicePattern, issueDate);
   const { name, company, address, taxId, email, taxNote } = client;
@@ -137,7 +144,7 @@ export function composeInvoice(
   return {
     offers,
     taken,
-    useReceived: request.useReceived ?? !leavesEarlierWorkOut(source, request.from, left, taken),
+    useReceived,
     problems: (Object.keys(checks) as InvoiceProblem[]).filter((problem) => checks[problem]),
     invoice: {
       projectId: project.id,
@@ -147,6 +154,7 @@ export function composeInvoice(
       issueDate,
       dueDate,
       currency: project.currency,
+      refundCredit,
       preTax,
       total,
       slice,

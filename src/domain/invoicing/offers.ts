@@ -33,6 +33,7 @@ export interface LineWording {
   price(part: Portion | 'whole' | 'remainder'): string;
   period(range: DateRange): string;
   revision(requestedOn: PlainDate): string;
+  describeRounding(workedSeconds: number, rounding: TimeLayout['rounding']): string;
 }
 
 /** A line that the builder offers, and the work that it would take. */
@@ -61,7 +62,7 @@ const groupNames: Record<TimeLayout['grouping'], (entry: UnbilledEntry) => strin
   entry: ({ id }) => id,
 };
 
-function timeOffers(
+function createTimeOffers(
   { project, entries }: UnbilledWork,
   choices: InvoiceChoices,
   wording: LineWording,
@@ -77,7 +78,10 @@ function timeOffers(
     if (!first) return [];
     const days = { first: first.date, last: (group.at(-1) ?? first).date };
     const unitPrice = hourlyRateAt(project, first.startedAt);
-    const seconds = rounders[rounding](sumOf(group, (entry) => entry.seconds));
+    const workedSeconds = sumOf(group, (entry) => entry.seconds);
+    const seconds = rounders[rounding](workedSeconds);
+    const roundingNote =
+      seconds === workedSeconds ? '' : ` · ${wording.describeRounding(workedSeconds, rounding)}`;
     const named = {
       rate: [],
       task: [first.task],
@@ -92,7 +96,7 @@ function timeOffers(
         key,
         days,
         entries: group,
-        line: { kind: 'time', label, detail: wording.days(days), seconds, unitPrice, amount },
+        line: { kind: 'time', label, detail: wording.days(days) + roundingNote, seconds, unitPrice, amount },
       },
     ];
   });
@@ -138,7 +142,7 @@ export function offersFor(work: UnbilledWork, choices: InvoiceChoices, wording: 
   }));
   return [
     ...priceOffers(work, choices.slice, wording),
-    ...timeOffers(work, choices, wording),
+    ...createTimeOffers(work, choices, wording),
     ...periods,
     ...revisions,
   ];

@@ -9,7 +9,8 @@ export interface InvoiceBalance {
   due: Minor;
 }
 
-export type Standing = 'draft' | 'due' | 'partPaid' | 'overdue' | 'paid' | 'writtenOff' | 'void';
+export type Standing =
+  'draft' | 'due' | 'partPaid' | 'overdue' | 'paid' | 'partWrittenOff' | 'writtenOff' | 'void';
 
 type Header = Pick<Invoice, 'status' | 'total' | 'dueDate' | 'detached'>;
 
@@ -24,7 +25,8 @@ export function standingOf(
   today: PlainDate,
 ): Standing {
   if (invoice.status !== 'issued') return invoice.status;
-  if (due === 0) return paid === 0 && writtenOff > 0 ? 'writtenOff' : 'paid';
+  if (due === 0 && writtenOff === 0) return 'paid';
+  if (due === 0) return paid > 0 ? 'partWrittenOff' : 'writtenOff';
   if (invoice.dueDate < (invoice.detached?.on ?? today)) return 'overdue';
   return paid > 0 ? 'partPaid' : 'due';
 }

@@ -8,19 +8,23 @@ export function portionOf(whole: Minor, portion: Portion): Minor {
 }
 
 interface Totals extends Pick<InvoiceDocument, 'subtotal' | 'discountAmount' | 'taxes'> {
+  refundCredit: Minor;
   preTax: Minor;
   total: Minor;
 }
 
-/** Each tax is rounded once, on the discounted subtotal. */
-export function totalsOf(
+/** Each tax is rounded once, on the subtotal less the discount and as much of `availableRefundCredit` as fits. */
+export function calculateTotals(
   lines: readonly { amount: Minor }[],
   discount: Portion | null,
   rates: readonly TaxRate[],
+  availableRefundCredit: Minor = 0,
 ): Totals {
   const subtotal = sumOf(lines, ({ amount }) => amount);
   const discountAmount = discount ? portionOf(subtotal, discount) : 0;
-  const preTax = subtotal - discountAmount;
+  const refundCredit = Math.min(availableRefundCredit, Math.max(0, subtotal - discountAmount));
+  const preTax = subtotal - discountAmount - refundCredit;
   const taxes = rates.map((rate) => ({ ...rate, amount: percentOf(preTax, rate.percent) }));
-  return { subtotal, discountAmount, preTax, taxes, total: preTax + sumOf(taxes, ({ amount }) => amount) };
+  const total = preTax + sumOf(taxes, ({ amount }) => amount);
+  return { subtotal, discountAmount, refundCredit, preTax, taxes, total };
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { testLocale } from '../../../test/support/books';
 import { formatFor } from '../../i18n/format';
-import { totalsOf } from '../invoicing/totals';
+import { calculateTotals } from '../invoicing/totals';
 import { scale, times, valueOfTime } from './exact';
 import { parseAmount } from './typedNumbers';
 
@@ -44,7 +44,7 @@ describe('invoice totals', () => {
     { lines: [1667], rates: ['20'], taxes: [333], total: 2000 },
     { lines: [62_574_354], rates: ['25'], taxes: [15_643_589], total: 78_217_943 },
   ])('$lines with taxes of $rates come to $total', ({ lines, less, rates, taxes, total }) => {
-    const totals = totalsOf(
+    const totals = calculateTotals(
       lines.map((amount) => ({ amount })),
       less ? { kind: 'percent', percent: less } : null,
       rates.map((percent) => ({ name: 'Tax', percent })),

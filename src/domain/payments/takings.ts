@@ -1,7 +1,17 @@
 import { sumOf } from '../collections';
 import { scale, type Minor } from '../money/exact';
 import { incomeOf } from '../money/income';
-import { getAmountDue, owedOn, purposeOf, receivedFor, type Ledger, type Receivable } from './ledger';
+import {
+  getAllocatedAmount,
+  getAmountDue,
+  getRefunds,
+  owedOn,
+  preTaxOf,
+  purposeOf,
+  receivedFor,
+  type Ledger,
+  type Receivable,
+} from './ledger';
 
 /** What a project has brought in, in its own currency. */
 export interface Takings {
@@ -48,11 +58,16 @@ export function remainderOf(ledger: Ledger): Minor {
   return due + Math.max(0, owedOn(ledger) - duePreTax);
 }
 
-/** The value of uninvoiced work that was paid for and then refunded, which an invoice should not ask for again. */
-export function refundedUninvoiced(ledger: Ledger): Minor {
-  const paysAnInvoice = new Set(ledger.shares.map(({ paymentId }) => paymentId));
-  const refunded = sumOf(ledger.payments, ({ refundOf, credit }) =>
-    refundOf && !paysAnInvoice.has(refundOf) ? credit : 0,
-  );
-  return Math.min(refunded, ledger.earned - sumOf(ledger.invoices, ({ preTax }) => preTax));
+/**
+ * The amount by which refunds of money that paid no invoice have lowered billed. That work is still
+ * uninvoiced, so an invoice for it must deduct this amount.
+ */
+export function getUninvoicedRefundCredit(ledger: Ledger): Minor {
+  return sumOf(ledger.payments, (payment) => {
+    const refunds = getRefunds(ledger, payment.id);
+    const refundedAmount = sumOf(refunds, ({ settles }) => settles ?? 0);
+    const unallocatedAmount = (payment.settles ?? 0) - getAllocatedAmount(ledger, payment);
+    const returnedOverpayment = sumOf(refunds, (refund) => -preTaxOf(refund) - refund.credit);
+    return Math.max(0, Math.min(refundedAmount, unallocatedAmount) - returnedOverpayment);
+  });
 }

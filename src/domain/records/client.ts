@@ -19,6 +19,7 @@ export const client = v.object({
   taxNote: text,
   /** Remembered from the client's last invoice. */
   timeLayout: v.nullable(timeLayout),
+  /** Days from issue date to due date. Null uses the business profile's. */
   termsDays: v.nullable(count),
   createdAt: instant,
 });

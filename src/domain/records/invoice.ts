@@ -42,7 +42,9 @@ export const invoice = v.object({
   issueDate: date,
   dueDate: date,
   currency,
-  /** After the discount, before tax. */
+  /** Deducted before tax, for work that was paid and then refunded before it was invoiced. */
+  refundCredit: amount,
+  /** After the discount and the refund credit, before tax. */
   preTax: amount,
   total: amount,
   /** How much of the project's fixed price it covers. */

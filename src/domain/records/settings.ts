@@ -3,6 +3,8 @@ import { SEQ_TOKEN } from '../invoicing/numbering';
 import { business } from './business';
 import { count, currency, idIn, name, positive } from './fields';
 
+export const MAX_TERMS_DAYS = 365;
+
 export const SETTINGS_ID = 'settings';
 
 export const settings = v.object({

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { readBusinessProfile, saveBusinessProfile, type BusinessProfile } from '../../data/business';
 import { useBooks, useLive } from '../../data/useLive';
+import { MAX_TERMS_DAYS } from '../../domain/records/settings';
 import { t } from '../../i18n/text';
 import { Section } from '../../ui/Card';
 import { FormScreen } from '../../ui/form/FormScreen';
@@ -12,8 +13,6 @@ import { AccentField } from './AccentField';
 import { LogoField } from './LogoField';
 import { PaymentFields } from './PaymentFields';
 import { profileOf, valuesOf, type ProfileValues } from './profileValues';
-
-const MAX_TERMS_DAYS = 365;
 
 export function BusinessProfileScreen(): ReactNode {
   const profile = useLive(readBusinessProfile);

@@ -2,10 +2,12 @@ import { useMemo, type ReactNode } from 'react';
 import { addClient, readClientDetails, updateClient, type ClientDetails } from '../../data/clients';
 import { useBooks, useFirst } from '../../data/useLive';
 import { allCountries } from '../../domain/countries';
+import { MAX_TERMS_DAYS } from '../../domain/records/settings';
 import { t } from '../../i18n/text';
 import { Section } from '../../ui/Card';
 import { useDevice } from '../../ui/Device';
 import { FormScreen, MoreOptions } from '../../ui/form/FormScreen';
+import { CountField } from '../../ui/form/numberFields';
 import { PickerField } from '../../ui/form/pickedFields';
 import { TextField } from '../../ui/form/TextField';
 import { useEditForm } from '../../ui/form/useEditForm';
@@ -54,7 +56,7 @@ function ClientForm({ clientId, details }: { clientId?: string; details: ClientD
       <CurrencyField control={control} name="defaultCurrency" label={t('common.fields.currency')} />
       <MoreOptions
         control={control}
-        fields={['company', 'phone', 'notes', 'address', 'taxId', 'taxes', 'taxNote']}
+        fields={['company', 'phone', 'notes', 'address', 'taxId', 'termsDays', 'taxes', 'taxNote']}
       >
         <TextField
           control={control}
@@ -77,6 +79,14 @@ function ClientForm({ clientId, details }: { clientId?: string; details: ClientD
           name="taxId"
           label={t('clients.fields.taxId')}
           autoCapitalize="characters"
+        />
+        <CountField
+          control={control}
+          name="termsDays"
+          label={t('business.fields.terms')}
+          hint={t('clients.fields.termsHint')}
+          suffix={t('business.fields.days')}
+          max={MAX_TERMS_DAYS}
         />
         <TaxFields control={control} />
         <TextField

@@ -1,11 +1,4 @@
-import type { Minor } from '../../domain/money/exact';
 import type { QrDrawing } from '../../domain/paymentCodes/qr';
-
-export interface InvoiceBalance {
-  paid: Minor;
-  writtenOff: Minor;
-  due: Minor;
-}
 
 export interface Labelled {
   label: string;

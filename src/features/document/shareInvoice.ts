@@ -2,12 +2,12 @@ import { readLogo } from '../../data/business';
 import type { Books } from '../../data/store/books';
 import { fileNameFor } from '../../domain/document/fileName';
 import { paperFor } from '../../domain/document/paper';
+import type { InvoiceBalance } from '../../domain/invoicing/standing';
 import type { Invoice } from '../../domain/records/invoice';
 import { formatFor } from '../../i18n/format';
 import { t } from '../../i18n/text';
 import type { Services } from '../../services/services';
 import { invoiceHtml } from './invoiceHtml';
-import type { InvoiceBalance } from './invoiceView';
 import { wordInvoice } from './wordInvoice';
 
 /** Prints the invoice from its own copy, with what is due now, and opens the share sheet. Saves nothing. */

@@ -1,4 +1,5 @@
 import { sumOf } from '../../domain/collections';
+import type { InvoiceBalance } from '../../domain/invoicing/standing';
 import type { Minor } from '../../domain/money/exact';
 import { paymentLinkFor } from '../../domain/paymentCodes/link';
 import { paymentCodeFor } from '../../domain/paymentCodes/paymentCode';
@@ -7,7 +8,7 @@ import type { Invoice, InvoiceDocument } from '../../domain/records/invoice';
 import { exactDuration } from '../../domain/time/durations';
 import type { Format } from '../../i18n/format';
 import { t } from '../../i18n/text';
-import type { InvoiceBalance, InvoiceView, Labelled, PaymentView, TimesheetView } from './invoiceView';
+import type { InvoiceView, Labelled, PaymentView, TimesheetView } from './invoiceView';
 
 type Standing = 'draft' | 'void' | 'due' | 'paid' | 'settled';
 
@@ -59,7 +60,7 @@ function wordTable({ currency, document }: Invoice, format: Format): Pick<Invoic
   };
 }
 
-function wordSums(invoice: Invoice, balance: InvoiceBalance, format: Format): InvoiceView['sums'] {
+function formatSums(invoice: Invoice, balance: InvoiceBalance, format: Format): InvoiceView['sums'] {
   const { subtotal, discount, discountAmount, taxes } = invoice.document;
   const sum = (label: string, amount: Minor, strong = false): InvoiceView['sums'] => [
     { label, value: format.money(amount, invoice.currency), strong },
@@ -69,8 +70,9 @@ function wordSums(invoice: Invoice, balance: InvoiceBalance, format: Format): In
   return [
     ...sum(t('document.subtotal'), subtotal),
     ...less(t('document.discount') + discountRate, discountAmount),
+    ...less(t('document.refundCredit'), invoice.refundCredit),
     // Tax law asks for the amount that the tax was worked out on.
-    ...(discountAmount > 0 && taxes.length > 0 ? sum(t('document.preTax'), invoice.preTax) : []),
+    ...(invoice.preTax < subtotal && taxes.length > 0 ? sum(t('document.preTax'), invoice.preTax) : []),
     ...taxes.flatMap(({ name, percent, amount }) => sum(`${name} ${format.percent(percent)}`, amount)),
     ...sum(t('document.total'), invoice.total, true),
     ...less(t('document.received'), balance.paid),
@@ -140,7 +142,7 @@ export function wordInvoice(invoice: Invoice, balance: InvoiceBalance, format: F
       [t('document.currency'), invoice.currency],
     ),
     ...wordTable(invoice, format),
-    sums: wordSums(invoice, balance, format),
+    sums: formatSums(invoice, balance, format),
     due: {
       label: t('document.amountDue'),
       value: format.money(due, invoice.currency),

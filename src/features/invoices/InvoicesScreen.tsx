@@ -108,11 +108,12 @@ function Totals({
   const counted = invoices.filter((invoice) => (figure === 'due' ? isOwed(invoice) : invoice.projectId));
   const totals = totalsByCurrency(counted, (invoice) => invoice[figure]);
   if (totals.length === 0) return null;
+  const includesTax = counted.some(({ total, preTax }) => total > preTax);
   return (
     <Card>
       <Headline
         minor={totals.length > 1}
-        label={t(`invoices.list.totals.${figure}`)}
+        label={t(`invoices.list.${includesTax ? 'totalsWithTax' : 'totals'}.${figure}`)}
         value={format.moneys(totals, '\n')}
       />
     </Card>

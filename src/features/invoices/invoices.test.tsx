@@ -2,7 +2,7 @@ import type { DatabaseAdapter } from '@nozbe/watermelondb';
 import { screen } from '@testing-library/react-native';
 import { nodeStorage } from '../../../dev/server/nodeStorage';
 import type { Records } from '../../../test/support/books';
-import { aClient, anEntry, anInvoice, aPayment, aProject } from '../../../test/support/records';
+import { aClient, anEntry, anInvoice, aPayment, aProject, at } from '../../../test/support/records';
 import { expectFigures, openProject, renderApp, tap, type } from '../../../test/support/renderApp';
 import { readSettings } from '../../data/settings';
 import type { Services } from '../../services/services';
@@ -70,7 +70,7 @@ test('a draft opens again as it was left', async () => {
   await tap('More actions');
   await tap('Save as draft');
 
-  await tap('1 invoice');
+  await tap('1 draft');
   await tap('Draft');
   await expectFigures({ Subtotal: '$30.00', Total: '$25.00' });
   expect(screen.getByRole('checkbox', { name: 'Booking API' })).not.toBeChecked();
@@ -108,7 +108,7 @@ test('the list filters and totals, and an overdue invoice is chased', async () =
   expect(await screen.findByText('Harbor Labs · 6 days overdue')).toBeOnTheScreen();
   await tap('Projects', 'tab');
   await tap('Invoices');
-  await expectFigures({ 'Due, tax included': '€100.00 $100.00' });
+  await expectFigures({ Due: '€100.00 $100.00' });
 
   await tap('Overdue', 'radio');
   expect(screen.queryByText(/A-[23]/)).toBeNull();
@@ -119,4 +119,43 @@ test('the list filters and totals, and an overdue invoice is chased', async () =
     expect.stringContaining('Invoice A-1 was due on Jan 1, 2027, and $100.00 is still open'),
     { subject: 'Reminder about invoice A-1' },
   );
+});
+
+test('a reminder fills in the placeholders of the payment link', async () => {
+  const seller = { ...anInvoice().document.seller, paymentLink: 'https://pay.example/{amount}{currency}' };
+  const { services } = await renderApp({
+    records: { ...basics, invoices: [anInvoice({ number: 'A-1' }, { seller })] },
+  });
+  await tap('Projects', 'tab');
+  await tap('Invoices');
+  await tap(/^A-1/);
+  await tap('More actions');
+  await tap('Send a reminder');
+
+  expect(services.share.text).toHaveBeenCalledWith(
+    expect.stringContaining('https://pay.example/100.00USD'),
+    expect.anything(),
+  );
+});
+
+test('a new invoice offers to open the project’s existing draft', async () => {
+  await openBuilder();
+  await tap('More actions');
+  await tap('Save as draft');
+  await tap('Create invoice');
+  await tap(/You have a draft/);
+
+  expect(await screen.findByText('Draft invoice')).toBeOnTheScreen();
+});
+
+test('the builder reports hours above the retainer’s allowance in the previous period', async () => {
+  const retainer = aProject({
+    billingModel: 'retainer',
+    startDate: '2026-12-01',
+    monthlyFees: [{ from: '2026-12-01', fee: 50_000 }],
+    includedSeconds: 1800,
+  });
+  await openBuilder({ projects: [retainer], entries: [anEntry({ startedAt: at('2026-12-10T09:00') })] });
+
+  expect(await screen.findByText(/0:30 over the 0:30 included\. Add a line/)).toBeOnTheScreen();
 });

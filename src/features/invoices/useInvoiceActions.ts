@@ -1,6 +1,7 @@
 import { deleteInvoice, voidInvoice } from '../../data/invoices/withdrawing';
 import type { OpenInvoice } from '../../data/invoices/list';
 import { useBooks } from '../../data/useLive';
+import { paymentLinkFor } from '../../domain/paymentCodes/link';
 import { withoutInvoice } from '../../domain/payments/ledgerChanges';
 import type { Format } from '../../i18n/format';
 import { t } from '../../i18n/text';
@@ -12,7 +13,7 @@ import { useAppNavigation } from '../navigation';
 import { isOwed } from './invoiceFilters';
 import { taxShiftText } from './taxShiftText';
 
-function reminderFor(
+function formatReminder(
   { invoice: { document, number, currency, dueDate }, listed }: OpenInvoice,
   format: Format,
 ): string {
@@ -28,7 +29,7 @@ function reminderFor(
   return [
     request,
     seller.paymentInstructions,
-    seller.paymentLink,
+    paymentLinkFor(seller, { amount: listed.due, currency, reference: number }),
     t('invoices.reminder.signOff', { name: seller.name }),
   ]
     .filter(Boolean)
@@ -70,7 +71,9 @@ export function useInvoiceActions(open: OpenInvoice): (Action | false)[] {
 
   if (!projectId) return [withdrawing('delete', deleteInvoice)];
   const remind = (): Promise<void> =>
-    services.share.text(reminderFor(open, format), { subject: t('invoices.reminder.subject', { number }) });
+    services.share.text(formatReminder(open, format), {
+      subject: t('invoices.reminder.subject', { number }),
+    });
   return [
     isOwed(listed) && {
       label: t('invoices.detail.remind'),

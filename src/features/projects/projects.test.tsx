@@ -129,9 +129,7 @@ test('deleting says what goes and offers to archive, and search still finds the 
   const { books } = await open({ entries: [anEntry()], payments: [aPayment({ commission: 2000 })] });
 
   await fromMenu('Delete project');
-  expect(
-    await screen.findByText(/1 entry, 0 tasks, 0 revisions, 1 payment.*\$80\.00 of net income/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/1 entry, 1 payment.*\$80\.00 of net income/)).toBeOnTheScreen();
   await tap('Cancel');
   expect(await books.list('projects')).toEqual([aProject()]);
 

@@ -14,6 +14,7 @@ export const clients = {
     notes: 'Notes',
     address: 'Address',
     taxId: 'Tax ID',
+    termsHint: 'Leave empty for the terms in your business profile.',
     taxNote: 'Tax note',
     taxNoteHint: 'Printed on invoices, for reverse charge or an exemption.',
   },

@@ -30,6 +30,7 @@ export const document = {
   },
   subtotal: 'Subtotal',
   discount: 'Discount',
+  refundCredit: 'Refunded work',
   preTax: 'Before tax',
   total: 'Total',
   received: 'Already received',

@@ -21,9 +21,11 @@ import { Screen } from '../../../ui/Screen';
 import { useAppNavigation, type RouteProps, type Routes } from '../../navigation';
 import { taxShiftText } from '../taxShiftText';
 import { firstValues, requestFrom, type BuilderProps } from './builderValues';
+import { ExistingDraftNotice } from './ExistingDraftNotice';
 import { Extras } from './Extras';
 import { Heading } from './Heading';
 import { LayoutOptions } from './LayoutOptions';
+import { OverageNotices } from './OverageNotices';
 import { PreviewSheet } from './PreviewSheet';
 import { Sums } from './Sums';
 import { Work } from './Work';
@@ -160,8 +162,10 @@ function InvoiceBuilder({ start: [source, draft] }: { start: Start }): ReactNode
         </>
       }
     >
+      {!draft && <ExistingDraftNotice projectId={project.id} />}
       <Heading {...parts} />
       <Work {...parts} />
+      <OverageNotices project={project} />
       <Extras {...parts} />
       <Sums {...parts} balance={balance} />
       <LayoutOptions {...parts} />

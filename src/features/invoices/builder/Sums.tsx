@@ -2,18 +2,16 @@ import type { ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 import type { InvoiceBalance } from '../../../domain/invoicing/standing';
 import { unallocatedIn } from '../../../domain/payments/ledger';
-import { refundedUninvoiced } from '../../../domain/payments/takings';
 import { t } from '../../../i18n/text';
 import { Card } from '../../../ui/Card';
 import { useDevice } from '../../../ui/Device';
 import { Figure } from '../../../ui/figures';
-import { Notice } from '../../../ui/notices';
-import { Row } from '../../../ui/Row';
+import { dotted, Row } from '../../../ui/Row';
 import type { BuilderProps } from './builderValues';
 
 export function Sums({
   form,
-  source: { ledger },
+  source: { ledger, availableRefundCredit },
   composition,
   balance,
 }: BuilderProps & { balance: InvoiceBalance }): ReactNode {
@@ -22,16 +20,18 @@ export function Sums({
   const { subtotal, discountAmount, taxes } = invoice.document;
   const money = (amount: number): string => format.money(amount, invoice.currency);
   const received = unallocatedIn(ledger);
-  const refunded = refundedUninvoiced(ledger);
   return (
     <>
-      {refunded > 0 && <Notice text={t('invoices.builder.refunded', { amount: money(refunded) })} />}
-      {received > 0 && (
+      {(received > 0 || availableRefundCredit > 0) && (
         <Card rows>
           <Row
             checked={useReceived}
             title={t('invoices.builder.received')}
-            subtitle={t('invoices.builder.receivedHint')}
+            subtitle={dotted(
+              t('invoices.builder.receivedHint'),
+              availableRefundCredit > 0 &&
+                t('invoices.builder.refundCredit', { amount: money(availableRefundCredit) }),
+            )}
             value={money(received)}
             onPress={() => form.setValue('useReceived', !useReceived, { shouldDirty: true })}
           />
@@ -41,6 +41,9 @@ export function Sums({
         <Figure label={t('invoices.builder.subtotal')} value={money(subtotal)} />
         {discountAmount > 0 && (
           <Figure label={t('invoices.builder.discount.label')} value={money(-discountAmount)} />
+        )}
+        {invoice.refundCredit > 0 && (
+          <Figure label={t('document.refundCredit')} value={money(-invoice.refundCredit)} />
         )}
         {taxes.map(({ name, percent, amount }, index) => (
           <Figure key={index} label={`${name} ${format.percent(percent)}`} value={money(amount)} />

@@ -3,51 +3,32 @@ import type { ProjectAtWork } from '../../../data/projects/heading';
 import { readOverview } from '../../../data/projects/overview';
 import { useLive } from '../../../data/useLive';
 import { t } from '../../../i18n/text';
-import { Card, Section } from '../../../ui/Card';
+import { Section } from '../../../ui/Card';
 import { useDevice } from '../../../ui/Device';
-import { Icon } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
 import { ScreenScroll } from '../../../ui/Screen';
 import { ShortList } from '../../../ui/ShortList';
-import { useAppNavigation } from '../../navigation';
 import { MissingRates, PaymentList } from '../../payments/PaymentList';
 import { RunningTimers } from '../../time/RunningTimers';
 import { ProjectRow } from '../ProjectRow';
 import { BillingCard } from './BillingCard';
+import { InvoicesCard } from './InvoicesCard';
 import { Periods } from './Periods';
 import { StatusChanges } from './StatusChanges';
 import { Tiles } from './Tiles';
 
 export function OverviewTab({ project: { id: projectId }, timer }: ProjectAtWork): ReactNode {
-  const navigation = useAppNavigation();
-  const { today, locale, format } = useDevice();
-  const overview = useLive(readOverview, projectId, today, locale.zone);
+  const { today } = useDevice();
+  const overview = useLive(readOverview, projectId, today);
   if (!overview) return null;
 
-  const { project, ledger, subProjects, invoiceCount, dueOnInvoices } = overview;
+  const { project, ledger, subProjects } = overview;
   return (
     <ScreenScroll>
       {timer && <RunningTimers timers={[timer]} />}
       <BillingCard overview={overview} />
       <MissingRates payments={ledger.payments} />
       <Tiles overview={overview} />
-      {invoiceCount > 0 && (
-        <Card rows>
-          <Row
-            leading={<Icon name="file-document-outline" />}
-            title={t('projects.overview.invoices', { count: invoiceCount })}
-            value={
-              dueOnInvoices > 0 ? (
-                format.money(dueOnInvoices, project.currency)
-              ) : (
-                <Icon name="chevron-right" size={20} />
-              )
-            }
-            caption={dueOnInvoices > 0 ? t('projects.overview.dueWithTax') : undefined}
-            onPress={() => navigation.push('Invoices', { projectId })}
-          />
-        </Card>
-      )}
+      <InvoicesCard overview={overview} />
       {subProjects.length > 0 && (
         <Section title={t('projects.overview.subProjects')}>
           <ShortList items={subProjects}>

@@ -7,9 +7,35 @@ import { t } from '../../../i18n/text';
 import { ActionSheet } from '../../../ui/ActionMenu';
 import { Section } from '../../../ui/Card';
 import { useDevice } from '../../../ui/Device';
-import { Row } from '../../../ui/Row';
+import { dotted, Row } from '../../../ui/Row';
 import { ShortList } from '../../../ui/ShortList';
 import { useAttempt } from '../../../ui/useAction';
+import { usePeriodUsage } from '../usePeriodUsage';
+
+function PeriodRow({
+  project,
+  period,
+  onSelect,
+}: {
+  project: Project;
+  period: ListedPeriod;
+  onSelect: () => void;
+}): ReactNode {
+  const { format } = useDevice();
+  const usage = usePeriodUsage(project, period);
+  return (
+    <Row
+      title={format.dateRange(daysOf(period))}
+      subtitle={dotted(
+        t(`projects.overview.periodStates.${period.state}`),
+        usage && t('projects.overview.worked', { time: usage.timeText }),
+        usage?.exceedsAllowance && usage.allowanceText,
+      )}
+      value={period.state === 'open' ? format.money(period.fee, project.currency) : undefined}
+      onPress={period.state === 'invoiced' ? undefined : onSelect}
+    />
+  );
+}
 
 export function Periods({
   project,
@@ -27,12 +53,11 @@ export function Periods({
     <Section title={t('projects.overview.periods')}>
       <ShortList items={[...periods].reverse()} first={3}>
         {(period) => (
-          <Row
+          <PeriodRow
             key={period.startsOn}
-            title={format.dateRange(daysOf(period))}
-            subtitle={t(`projects.overview.periodStates.${period.state}`)}
-            value={period.state === 'open' ? format.money(period.fee, project.currency) : undefined}
-            onPress={period.state === 'invoiced' ? undefined : () => setChosen(period)}
+            project={project}
+            period={period}
+            onSelect={() => setChosen(period)}
           />
         )}
       </ShortList>

@@ -1,24 +1,32 @@
 import type { ReactNode } from 'react';
 import type { Overview } from '../../../data/projects/overview';
+import type { RetainerPeriod } from '../../../domain/billing/retainer';
 import { chargeOf } from '../../../domain/projects/terms';
+import type { Project } from '../../../domain/records/project';
 import { hoursAndMinutes } from '../../../domain/time/durations';
 import { t } from '../../../i18n/text';
 import { useDevice } from '../../../ui/Device';
 import { Tile, TileGrid } from '../../../ui/figures';
 import { dotted } from '../../../ui/Row';
 import { scopeText } from '../projectWords';
+import { usePeriodUsage } from '../usePeriodUsage';
 
-function includedText(used: number, included: number): string {
-  const time = hoursAndMinutes(included);
-  return used > included
-    ? t('projects.overview.overIncluded', { over: hoursAndMinutes(used - included), time })
-    : t('projects.overview.ofIncluded', { time });
+function CurrentPeriodTile({ project, period }: { project: Project; period: RetainerPeriod }): ReactNode {
+  const usage = usePeriodUsage(project, period);
+  return (
+    <Tile
+      label={t('projects.overview.thisPeriod')}
+      value={usage?.timeText ?? ''}
+      caption={usage?.allowanceText ?? ''}
+    />
+  );
 }
 
 export function Tiles({ overview }: { overview: Overview }): ReactNode {
-  const { format } = useDevice();
-  const { project, netPerHour, seconds, revisions, secondsThisPeriod } = overview;
-  const { billingModel, budget, currency, includedSeconds } = project;
+  const { format, today } = useDevice();
+  const { project, netPerHour, seconds, revisions, periods } = overview;
+  const currentPeriod = periods.find(({ nextStartsOn }) => nextStartsOn > today);
+  const { billingModel, budget, currency } = project;
   return (
     <TileGrid>
       {netPerHour !== null && (
@@ -39,13 +47,7 @@ export function Tiles({ overview }: { overview: Overview }): ReactNode {
           )}
         />
       )}
-      {secondsThisPeriod !== null && (
-        <Tile
-          label={t('projects.overview.thisPeriod')}
-          value={hoursAndMinutes(secondsThisPeriod)}
-          caption={includedSeconds ? includedText(secondsThisPeriod, includedSeconds) : ''}
-        />
-      )}
+      {currentPeriod && <CurrentPeriodTile project={project} period={currentPeriod} />}
       <Tile
         label={t(`projects.form.charge.${billingModel}`)}
         value={format.money(chargeOf(project) ?? 0, currency)}
