@@ -5,7 +5,7 @@ import { convertIncome, rateFor, type RatedPayment } from '../rates/convertedInc
 import { convert } from '../rates/rate';
 import type { RateTable } from '../rates/rateTable';
 import type { Payment } from '../records/payment';
-import type { DateRange, PlainDate } from '../time/calendar';
+import { daysBetween, type DateRange, type PlainDate } from '../time/calendar';
 
 export type ReportedPayment = RatedPayment &
   Pick<Payment, 'projectId' | 'kind' | 'amount' | 'tax' | 'commission'>;
@@ -15,6 +15,8 @@ export interface Counted {
   payment: ReportedPayment;
   net: Minor;
   ownNet: Minor;
+  /** Null when the payment is in the reporting currency. */
+  rateDate: PlainDate | null;
 }
 
 /** One currency's payments that have no rate, and what the clients paid in all. */
@@ -63,7 +65,7 @@ function receivedOf(counted: readonly Counted[]): Money[] {
 /** Converts each payment from its own currency on its own date. It stops at the first that has no rate. */
 export function netIn(
   currency: string,
-  payments: readonly Omit<Counted, 'net'>[],
+  payments: readonly Pick<Counted, 'payment' | 'ownNet'>[],
   rates: RateTable,
 ): (Money & { rateDates: PlainDate[] }) | RateGap {
   let amount = 0;
@@ -103,7 +105,7 @@ export function incomeReport(
     total.tax += converted.tax;
     total.commission += converted.commission;
     total.net += converted.net;
-    counted.push({ payment, net: converted.net, ownNet: income.net });
+    counted.push({ payment, net: converted.net, ownNet: income.net, rateDate: converted.rate?.date ?? null });
     if (converted.rate) ownRateDates.push(converted.rate.date);
   }
 
@@ -120,4 +122,14 @@ export function incomeReport(
     unreachable: others.filter((net) => 'from' in net),
     rateDates: first && last ? { first, last } : null,
   };
+}
+
+const MAX_RATE_AGE_DAYS = 90;
+
+/** The oldest payment that was converted at a rate more than `MAX_RATE_AGE_DAYS` older than itself. */
+export function findPaymentWithStaleRate({ counted }: IncomeReport): ReportedPayment | undefined {
+  return counted.find(
+    ({ payment, rateDate }) =>
+      rateDate !== null && daysBetween(rateDate, payment.receivedOn) > MAX_RATE_AGE_DAYS,
+  )?.payment;
 }

@@ -12,11 +12,10 @@ export interface Income {
 /** A refund counts against income, and a write-off is no income at all. */
 export function incomeOf(payment: Pick<Payment, 'kind' | 'amount' | 'tax' | 'commission'>): Income {
   if (payment.kind === 'writeOff') return { gross: 0, tax: 0, commission: 0, net: 0 };
-  const signed = (amount: Minor): Minor => (payment.kind === 'refund' ? 0 - amount : amount);
-  return {
-    gross: signed(payment.amount),
-    tax: signed(payment.tax),
-    commission: signed(payment.commission),
-    net: signed(payment.amount - payment.tax - payment.commission),
-  };
+  const { amount, tax, commission } = payment;
+  const net = amount - tax - commission;
+  // `0 - value`, because `-value` gives -0 for 0.
+  if (payment.kind === 'refund')
+    return { gross: 0 - amount, tax: 0 - tax, commission: 0 - commission, net: 0 - net };
+  return { gross: amount, tax, commission, net };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Insights } from '../../data/insights/insights';
 import { coveredCurrencies } from '../../data/rates/bundledRates';
+import { findPaymentWithStaleRate } from '../../domain/insights/incomeReport';
 import { pairToAskFor } from '../../domain/rates/manualRates';
 import type { PlainDate } from '../../domain/time/calendar';
 import { t } from '../../i18n/text';
@@ -26,6 +27,17 @@ export function MissingRates({ insights: { income, currency } }: { insights: Ins
         action={addRate(from, currency, firstDate)}
       />
     ));
+  }
+  const stalePayment = findPaymentWithStaleRate(income);
+  if (stalePayment) {
+    const { currency: from, receivedOn } = stalePayment;
+    return (
+      <Notice
+        tone="primary"
+        text={t('insights.missing.stale', { currency: from, date: format.date(receivedOn) })}
+        action={addRate(from, currency, receivedOn)}
+      />
+    );
   }
   const [gap] = income.unreachable;
   return (

@@ -58,3 +58,20 @@ test("a payment in the reporting currency counts, and is flagged while it has no
   await tap(/Rate missing: \$100.00 counts here/);
   expect(await screen.findByLabelText('Client paid')).toHaveDisplayValue('100.00');
 });
+
+test.each([
+  { rateDate: '2026-10-09', noticeCount: 0 },
+  { rateDate: '2026-10-08', noticeCount: 1 },
+])(
+  'a rate of $rateDate used on 2027-01-07 gives $noticeCount stale-rate notices',
+  async ({ rateDate, noticeCount }) => {
+    await openInsights({
+      projects: [aProject({ currency: 'LKR' })],
+      payments: [aPayment({ currency: 'LKR' })],
+      manualRates: [{ id: 'rate', base: 'USD', quote: 'LKR', rate: '100', date: rateDate }],
+    });
+    await screen.findByLabelText('Net income $1.00');
+
+    expect(screen.queryAllByText(/over three months old/)).toHaveLength(noticeCount);
+  },
+);

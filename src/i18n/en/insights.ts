@@ -38,6 +38,7 @@ export const insights = {
     label: 'Rate missing',
     payments_one: 'Rate missing: a payment of {{amount}} is left out.',
     payments_other: 'Rate missing: {{count}} payments, {{amount}} in all, are left out.',
+    stale: 'The {{currency}} rate used on {{date}} was over three months old.',
     equivalents: 'Rate missing for the total in {{currencies}}.',
   },
   unsettled: {
