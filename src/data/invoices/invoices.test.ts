@@ -165,6 +165,14 @@ test('the time layout and taxes become the client’s defaults', async () => {
   expect((await order()).request).toMatchObject(choices);
 });
 
+test('removing the tax from one invoice keeps the client’s default taxes', async () => {
+  const defaultTaxes = [{ name: 'VAT', percent: '19' }];
+  const { issue, order } = await open({}, { clients: [aClient({ defaultTaxes })] });
+  await issue({ ...aLine, taxes: [] });
+
+  expect((await order()).request.taxes).toEqual(defaultTaxes);
+});
+
 test('an edited due date does not change the next invoice’s due date', async () => {
   const { issue, order } = await open({ termsDays: 14 });
   await issue({ ...aLine, dueDate: '2027-01-08' });

@@ -50,7 +50,8 @@ function prepareNextInvoiceDefaults(
   const { grouping, rounding, timesheet, taxes } = request;
   transaction.update('clients', client.id, {
     timeLayout: { grouping, rounding, timesheet },
-    defaultTaxes: taxes,
+    // An exception on one invoice must not remove the tax from all later ones.
+    defaultTaxes: client.defaultTaxes.length > 0 ? client.defaultTaxes : taxes,
   });
   transaction.update('settings', SETTINGS_ID, {
     business: invoice.document.seller,

@@ -80,16 +80,21 @@ function formatSums(invoice: Invoice, balance: InvoiceBalance, format: Format): 
   ];
 }
 
-function wordPayment(invoice: Invoice, standing: Standing, due: Minor): PaymentView | null {
-  const { currency, number } = invoice;
-  const { seller } = invoice.document;
-  const request = { amount: due, currency, reference: number };
-  const accounts = labelled(
+/** The seller's accounts that can receive the invoice's currency. */
+export function getAccountDetails({ currency, document: { seller } }: Invoice): Labelled[] {
+  return labelled(
     [t('document.iban'), seller.iban],
     [t('document.bic'), seller.bic],
     [t('document.pixKey'), currency === 'BRL' && seller.pixKey],
     [t('document.upiId'), currency === 'INR' && seller.upiId],
   );
+}
+
+function formatPaymentSection(invoice: Invoice, standing: Standing, due: Minor): PaymentView | null {
+  const { currency, number } = invoice;
+  const { seller } = invoice.document;
+  const request = { amount: due, currency, reference: number };
+  const accounts = getAccountDetails(invoice);
   const link = due > 0 && paymentLinkFor(seller, request);
   if (standing === 'void' || !(seller.paymentInstructions || accounts.length > 0 || link)) return null;
 
@@ -153,7 +158,7 @@ export function wordInvoice(invoice: Invoice, balance: InvoiceBalance, format: F
     },
     taxNote: document.taxNote,
     note: document.note ? { label: t('document.note'), value: document.note } : null,
-    payment: wordPayment(invoice, standing, due),
+    payment: formatPaymentSection(invoice, standing, due),
     timesheet: wordTimesheet(document, format),
   };
 }

@@ -121,8 +121,11 @@ test('the list filters and totals, and an overdue invoice is chased', async () =
   );
 });
 
-test('a reminder fills in the placeholders of the payment link', async () => {
-  const seller = { ...anInvoice().document.seller, paymentLink: 'https://pay.example/{amount}{currency}' };
+test.each([
+  ['IBAN: DE89 3704 0044 0532 0130 00', { iban: 'DE89 3704 0044 0532 0130 00' }],
+  ['https://pay.example/100.00USD', { paymentLink: 'https://pay.example/{amount}{currency}' }],
+])('a reminder contains the payment details %s', async (expectedText, paymentDetails) => {
+  const seller = { ...anInvoice().document.seller, ...paymentDetails };
   const { services } = await renderApp({
     records: { ...basics, invoices: [anInvoice({ number: 'A-1' }, { seller })] },
   });
@@ -132,10 +135,7 @@ test('a reminder fills in the placeholders of the payment link', async () => {
   await tap('More actions');
   await tap('Send a reminder');
 
-  expect(services.share.text).toHaveBeenCalledWith(
-    expect.stringContaining('https://pay.example/100.00USD'),
-    expect.anything(),
-  );
+  expect(services.share.text).toHaveBeenCalledWith(expect.stringContaining(expectedText), expect.anything());
 });
 
 test('a new invoice offers to open the project’s existing draft', async () => {

@@ -9,14 +9,13 @@ import type { Action } from '../../ui/Button';
 import { useDevice } from '../../ui/Device';
 import { useFeedback } from '../../ui/Feedback';
 import { useAttempt } from '../../ui/useAction';
+import { getAccountDetails } from '../document/wordInvoice';
 import { useAppNavigation } from '../navigation';
 import { isOwed } from './invoiceFilters';
 import { taxShiftText } from './taxShiftText';
 
-function formatReminder(
-  { invoice: { document, number, currency, dueDate }, listed }: OpenInvoice,
-  format: Format,
-): string {
+function formatReminder({ invoice, listed }: OpenInvoice, format: Format): string {
+  const { document, number, currency, dueDate } = invoice;
   const { seller, buyer } = document;
   const facts = {
     client: buyer.name,
@@ -29,6 +28,9 @@ function formatReminder(
   return [
     request,
     seller.paymentInstructions,
+    getAccountDetails(invoice)
+      .map(({ label, value }) => `${label}: ${value}`)
+      .join('\n'),
     paymentLinkFor(seller, { amount: listed.due, currency, reference: number }),
     t('invoices.reminder.signOff', { name: seller.name }),
   ]

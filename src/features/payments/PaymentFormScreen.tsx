@@ -120,7 +120,13 @@ function PaymentForm({
       />
       <Amounts form={form} {...context} />
       {kind !== 'tip' && kind !== 'refund' && <InvoiceField form={form} {...context} />}
-      <DateField control={control} name="receivedOn" label={t('common.fields.date')} required />
+      <DateField
+        control={control}
+        name="receivedOn"
+        label={t('common.fields.date')}
+        hint={values.receivedOn > today ? t('payments.form.futureDate') : undefined}
+        required
+      />
       <TextField control={control} name="note" label={t('common.fields.note')} />
       {currency !== rateCurrency && kind !== 'writeOff' && (
         <MoreOptions control={control} fields={['rateToReporting']}>

@@ -31,7 +31,7 @@ export function SettlesField({
   const books = useBooks();
   const { format, services } = useDevice();
   const attempt = useAttempt();
-  const { amount, currency, receivedOn, settles } = useValues(form);
+  const { kind, amount, currency, receivedOn, settles } = useValues(form);
   const [isEdited, setEdited] = useState(stored?.currency === currency && stored.settles !== null);
   const conversion = useLive(readConversion, { amount: amount ?? 0, currency }, project.currency, receivedOn);
   // Converting a suggested amount back could differ from the amount due by a minor unit.
@@ -62,7 +62,7 @@ export function SettlesField({
       <AmountField
         control={form.control}
         name="settles"
-        label={t('payments.form.settles')}
+        label={kind === 'tip' ? t('payments.form.tipValue') : t('payments.form.settles')}
         currency={project.currency}
         aboveZero
         hint={getHint()}

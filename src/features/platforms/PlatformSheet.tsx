@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { removePlatform, savePlatform } from '../../data/platforms';
-import { useBooks } from '../../data/useLive';
+import { readPlatforms, removePlatform, savePlatform } from '../../data/platforms';
+import { useBooks, useLive } from '../../data/useLive';
 import type { Decimal } from '../../domain/money/exact';
 import type { Platform } from '../../domain/records/platform';
+import { fold } from '../../domain/search';
 import { t } from '../../i18n/text';
 import { Chip } from '../../ui/choices';
 import { FormSheet } from '../../ui/form/FormSheet';
@@ -29,9 +30,17 @@ interface Props {
 
 export function PlatformSheet({ platform, onSaved, onClose }: Props): ReactNode {
   const books = useBooks();
+  const platforms = useLive(readPlatforms) ?? [];
   const form = useForm<{ name: string; percent: Decimal | null }>({
     defaultValues: { name: platform?.name ?? '', percent: platform?.defaultCommissionPct ?? null },
   });
+
+  /** Only a rename can collide: adding an existing name updates that platform. */
+  function validateName(name: string): string | undefined {
+    const isDuplicate =
+      platform && platforms.some((other) => other.id !== platform.id && fold(other.name) === fold(name));
+    return isDuplicate ? t('projects.platforms.nameTaken') : undefined;
+  }
 
   function suggest(name: string, percent: Decimal): void {
     form.setValue('name', name, { shouldValidate: true });
@@ -61,7 +70,13 @@ export function PlatformSheet({ platform, onSaved, onClose }: Props): ReactNode 
           ))}
         </Inline>
       )}
-      <TextField control={form.control} name="name" label={t('common.fields.name')} required />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('common.fields.name')}
+        required
+        check={validateName}
+      />
       <PercentField
         control={form.control}
         name="percent"

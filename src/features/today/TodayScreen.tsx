@@ -91,6 +91,7 @@ function Day(): ReactNode {
           ))}
         </Inline>
       )}
+      <Deadlines />
       <MoneyCard />
       {entries.length > 0 && (
         <Section title={t('today.entries')}>
@@ -125,7 +126,6 @@ function Day(): ReactNode {
           }}
         />
       )}
-      <Deadlines />
       <BackupReminder />
     </>
   );

@@ -31,6 +31,8 @@ export const payments = {
     useUsual: 'Use {{percent}}',
     unusual: 'Its commission differs from the project’s.',
     settles: 'Settles',
+    tipValue: 'Worth',
+    futureDate: 'This day has not come yet, but the payment counts as paid at once.',
     settlesAtRate: 'At the rate of {{date}}. Correct it to what you agreed.',
     settlesUnknown: 'Rate missing. It settles nothing until you fill this in.',
     nearAmountDue: 'That is close to the {{amount}} due. The bank’s rate may explain the difference.',

@@ -26,6 +26,7 @@ export const projects = {
     new: 'New project',
     edit: 'Edit project',
     copyOf: '{{name}} (copy)',
+    movesInvoices: 'Its invoices and balance move too. Issued invoices stay addressed as they are.',
     billingModel: 'Billing model',
     charge: { fixed: 'Price', hourly: 'Hourly rate', retainer: 'Monthly fee' },
     belowInvoiced: '{{amount}} of the price is already invoiced, so it cannot be less.',
@@ -93,6 +94,7 @@ export const projects = {
       hourly: 'Time not yet invoiced',
       retainer: 'Periods not yet invoiced',
     },
+    beforeTax: 'Before tax',
     credited: 'Refunds and write-offs',
     subProjects: 'Sub-projects',
     subProjectsIn: 'Sub-projects in {{currency}}',
@@ -165,6 +167,7 @@ export const projects = {
     add: 'Add platform',
     edit: 'Edit platform',
     remove: 'Remove platform',
+    nameTaken: 'Another platform has this name. Choose a different one.',
     hint: 'Prefilled on new projects. Fees change, so check yours.',
     empty: {
       title: 'No platforms yet',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { proposeNumber } from '../../../domain/invoicing/numbering';
 import { timeLayout } from '../../../domain/records/invoiceChoices';
 import { addDays, daysBetween, type PlainDate } from '../../../domain/time/calendar';
@@ -15,7 +15,10 @@ const roundingOptions = timeLayout.entries.rounding.options.map((value) => ({
 }));
 
 export function LayoutOptions({ form, source, composition: { invoice } }: BuilderProps): ReactNode {
-  const { control } = form;
+  const { control, getValues } = form;
+  const hasTime = source.entries.length > 0;
+  // Options remembered from the last invoice are shown outside More options, so that they never apply unseen.
+  const [hasCustomLayout] = useState(() => getValues('rounding') !== 'exact' || getValues('timesheet'));
   const proposedOn = (date: PlainDate): string => proposeNumber(source.settings, date, source.takenNumbers);
 
   /** The terms stay the same, and a number that was only proposed follows the new year and month. */
@@ -30,30 +33,39 @@ export function LayoutOptions({ form, source, composition: { invoice } }: Builde
   }
 
   return (
-    <MoreOptions control={control} fields={[]}>
-      <DateField
-        control={control}
-        name="issueDate"
-        label={t('invoices.builder.issueDate')}
-        required
-        onEdit={redate}
-      />
-      {source.entries.length > 0 && (
-        <>
+    <>
+      {hasTime && hasCustomLayout && <TimeLayoutFields form={form} />}
+      <MoreOptions control={control} fields={[]}>
+        <DateField
+          control={control}
+          name="issueDate"
+          label={t('invoices.builder.issueDate')}
+          required
+          onEdit={redate}
+        />
+        {hasTime && (
           <Columns>
             <DateField control={control} name="from" label={t('invoices.builder.from')} />
             <DateField control={control} name="to" label={t('invoices.builder.to')} />
           </Columns>
-          <PickerField
-            control={control}
-            name="rounding"
-            label={t('invoices.builder.round')}
-            hint={t('invoices.builder.roundHint')}
-            options={roundingOptions}
-          />
-          <SwitchField control={control} name="timesheet" label={t('invoices.builder.timesheet')} />
-        </>
-      )}
-    </MoreOptions>
+        )}
+        {hasTime && !hasCustomLayout && <TimeLayoutFields form={form} />}
+      </MoreOptions>
+    </>
+  );
+}
+
+function TimeLayoutFields({ form: { control } }: Pick<BuilderProps, 'form'>): ReactNode {
+  return (
+    <>
+      <PickerField
+        control={control}
+        name="rounding"
+        label={t('invoices.builder.round')}
+        hint={t('invoices.builder.roundHint')}
+        options={roundingOptions}
+      />
+      <SwitchField control={control} name="timesheet" label={t('invoices.builder.timesheet')} />
+    </>
   );
 }

@@ -12,12 +12,14 @@ import type { ProjectFieldsProps } from './projectValues';
 /** With `takesDefaults`, choosing a client fills in those of their usual terms that the user has not touched. */
 export function ClientField({
   form,
+  start,
   takesDefaults,
-}: Pick<ProjectFieldsProps, 'form'> & { takesDefaults: boolean }): ReactNode {
+}: ProjectFieldsProps & { takesDefaults: boolean }): ReactNode {
   const books = useBooks();
   const attempt = useAttempt();
   const clients = useLive(readClients) ?? [];
   const current = useWatch({ control: form.control, name: 'clientId' });
+  const movesInvoices = start.history.hasInvoices && current !== start.project.clientId;
   const [adding, setAdding] = useState(false);
 
   async function choose(clientId: string): Promise<void> {
@@ -41,6 +43,7 @@ export function ClientField({
         label={t('common.fields.client')}
         options={clients.map(({ id, name, company }) => ({ value: id, label: name, detail: company }))}
         required
+        hint={movesInvoices ? t('projects.form.movesInvoices') : undefined}
         action={{ label: t('clients.add'), onPress: () => setAdding(true) }}
         onEdit={(id) => id && attempt(() => choose(id))}
       />

@@ -46,7 +46,7 @@ function ProjectForm({ start, copyOf }: { start: ProjectStart; copyOf?: string }
         required
         autoFocus={isNew}
       />
-      <ClientField form={form} takesDefaults={isNew && !copyOf} />
+      <ClientField form={form} start={start} takesDefaults={isNew && !copyOf} />
       <BillingFields form={form} start={start} />
       <PlatformFields form={form} start={start} />
       <FurtherFields form={form} start={start} />

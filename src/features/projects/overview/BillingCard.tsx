@@ -17,12 +17,18 @@ export function BillingCard({ overview }: { overview: Overview }): ReactNode {
   const money = (amount: Minor): string => format.money(amount, project.currency);
   const unlessZero = (label: string, amount: Minor): ReactNode =>
     amount !== 0 && <Figure label={label} value={money(amount)} />;
+  const hasTax = overview.ledger.invoices.some((invoice) => invoice.total > invoice.preTax);
   const work = figures.invoiced > 0 ? 'workLeft' : 'work';
 
   return (
     <>
       <Card>
         <Headline label={t('common.figures.outstanding')} value={money(total.outstanding)} />
+        {hasTax && (
+          <Text kind="caption" tone="quiet">
+            {t('projects.overview.beforeTax')}
+          </Text>
+        )}
         <Meter part={total.paid} whole={total.billed} color={project.color} />
         {total.overpaid > 0 && (
           <Figure strong tone="primary" label={t('common.figures.overpaid')} value={money(total.overpaid)} />
