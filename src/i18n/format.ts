@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { memoize } from '../domain/memoize';
 import { digitsOf } from '../domain/money/currencies';
 import { toPlainNumber, type Decimal, type Minor, type Money } from '../domain/money/exact';
 import type { DateRange, Instant, PlainDate } from '../domain/time/calendar';
@@ -35,44 +36,36 @@ export interface Format {
   time(instant: Instant): string;
 }
 
-/** Formatters are slow to make, so each is made once, when first needed. */
-function remembering<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
-  const made = new Map<Key, Value>();
-  return (key) => {
-    const value = made.get(key) ?? make(key);
-    made.set(key, value);
-    return value;
-  };
-}
-
 export function formatFor({ tag, zone, uses24HourClock, decimalSeparator }: DeviceLocale): Format {
-  const withDigits = (digits: number, options?: Intl.NumberFormatOptions): Intl.NumberFormat =>
+  const createNumberFormat = (digits: number, options?: Intl.NumberFormatOptions): Intl.NumberFormat =>
     new Intl.NumberFormat(tag, { ...options, minimumFractionDigits: digits, maximumFractionDigits: digits });
-  const numbers = remembering((digits: number) => withDigits(digits));
-  const currencies = remembering((currency: string) =>
-    withDigits(digitsOf(currency), { style: 'currency', currency }),
+  // Intl formatters are slow to construct, so each is created on first use and cached.
+  const getNumberFormat = memoize((digits: number) => createNumberFormat(digits));
+  const getCurrencyFormat = memoize((currency: string) =>
+    createNumberFormat(digitsOf(currency), { style: 'currency', currency }),
   );
   const clock: Intl.DateTimeFormatOptions = uses24HourClock
     ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
   const styles = { ...dateStyles, clock };
-  const dates = remembering(
+  const getDateFormat = memoize(
     (style: keyof typeof styles) => new Intl.DateTimeFormat(tag, { ...styles[style], timeZone: 'UTC' }),
   );
 
   // A double holds 15 digits exactly, so this division cannot change a printed digit.
-  const major = (amount: Minor, currency: string): number => amount / 10 ** digitsOf(currency) || 0;
-  const money: Format['money'] = (amount, currency) => currencies(currency).format(major(amount, currency));
+  const toMajorUnits = (amount: Minor, currency: string): number => amount / 10 ** digitsOf(currency) || 0;
+  const money: Format['money'] = (amount, currency) =>
+    getCurrencyFormat(currency).format(toMajorUnits(amount, currency));
   const decimal: Format['decimal'] = (value) => value.replace('.', decimalSeparator);
-  const date: Format['date'] = (value, style = 'full') => dates(style).format(Date.parse(value));
+  const date: Format['date'] = (value, style = 'full') => getDateFormat(style).format(Date.parse(value));
 
   return {
     money,
     moneys: (amounts, separator = ' + ') =>
       amounts.map(({ amount, currency }) => money(amount, currency)).join(separator),
-    amount: (amount, currency) => numbers(digitsOf(currency)).format(major(amount, currency)),
+    amount: (amount, currency) => getNumberFormat(digitsOf(currency)).format(toMajorUnits(amount, currency)),
     typedAmount: (amount, currency) => decimal(toPlainNumber(amount, digitsOf(currency))),
-    count: (value) => numbers(0).format(value),
+    count: (value) => getNumberFormat(0).format(value),
     decimal,
     percent: (value) => `${decimal(String(value))}%`,
     date,
@@ -85,6 +78,6 @@ export function formatFor({ tag, zone, uses24HourClock, decimalSeparator }: Devi
         : `${date(first, sameYear ? 'dayAndMonth' : 'full')} – ${date(last)}`;
     },
     time: (instant) =>
-      dates('clock').format(instant + DateTime.fromMillis(instant, { zone }).offset * 60_000),
+      getDateFormat('clock').format(instant + DateTime.fromMillis(instant, { zone }).offset * 60_000),
   };
 }

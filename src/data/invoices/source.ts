@@ -3,7 +3,8 @@ import type { UnbilledEntry } from '../../domain/invoicing/offers';
 import type { Ledger } from '../../domain/payments/ledger';
 import { getUninvoicedRefundCredit } from '../../domain/payments/takings';
 import type { Project } from '../../domain/records/project';
-import { dateFinder, type PlainDate } from '../../domain/time/calendar';
+import type { PlainDate } from '../../domain/time/calendar';
+import { createZoneConverter } from '../../domain/time/zoneConverter';
 import { readBilledProject } from '../billing/billedProjects';
 import { readLedgerOf } from '../billing/ledgers';
 import { readPeriods } from '../billing/periods';
@@ -19,7 +20,7 @@ async function readUnbilledEntries(reader: Reader, project: Project, zone: strin
      from entries indexed by entries_unbilled where projectId = ? and ${UNBILLED_ENTRY} order by startedAt`,
     [project.id],
   );
-  const dateOf = dateFinder(zone);
+  const dateOf = createZoneConverter(zone).toDate;
   return rows.map((row) => ({ ...row, date: dateOf(row.startedAt) }));
 }
 

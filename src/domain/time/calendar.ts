@@ -65,15 +65,3 @@ export function spanOfDates({ first, last }: DateRange, zone: string): Span {
 export function spanOfDay(date: PlainDate, zone: string): Span {
   return spanOfDates({ first: date, last: date }, zone);
 }
-
-/** `dateAt` for many instants in order. It asks for the zone's rules once a day, not once an instant. */
-export function dateFinder(zone: string): (instant: Instant) => PlainDate {
-  let day = { date: '', from: 0, end: 0 };
-  return (instant) => {
-    if (instant < day.from || instant >= day.end) {
-      const date = dateAt(instant, zone);
-      day = { date, from: instant, end: startOfDay(addDays(date, 1), zone) };
-    }
-    return day.date;
-  };
-}
