@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { consistencyRules, type Rule } from '../../domain/backup/consistency';
 import type { BackedUpTable, Backup, Contents } from '../../domain/backup/format';
 import { tableByTable } from '../../domain/backup/tableByTable';
-import { stage, type OnProgress } from '../../domain/csv/progress';
+import { scaleProgress, type OnProgress } from '../../domain/csv/progress';
 import { parseBackup, type UncheckedContents } from '../../domain/backup/parseBackup';
 import { wrongRecord } from '../../domain/backup/problems';
 import { tables } from '../../domain/records/tables';
@@ -39,14 +39,14 @@ function enforce(
 /** The backup in a file's text, fit to be restored. Otherwise it rejects with `BadBackup`, at the first fault. */
 export async function checkBackup(text: string, onProgress?: OnProgress): Promise<Backup> {
   const { savedAt, tables: unchecked } = parseBackup(text);
-  await enforce(unchecked, stage(onProgress, 0, 0.7), (table) => [shapeRule(table)]);
+  await enforce(unchecked, scaleProgress(onProgress, 0, 0.7), (table) => [shapeRule(table)]);
 
   const contents = unchecked as Contents;
-  await enforce(contents, stage(onProgress, 0.7, 0.9), (table) => [
+  await enforce(contents, scaleProgress(onProgress, 0.7, 0.9), (table) => [
     ...uniquenessRules(table),
     ...referenceRules(table, contents),
   ]);
   const consistency = consistencyRules(contents);
-  await enforce(contents, stage(onProgress, 0.9, 1), (table) => consistency[table] ?? []);
+  await enforce(contents, scaleProgress(onProgress, 0.9, 1), (table) => consistency[table] ?? []);
   return { savedAt, tables: contents };
 }

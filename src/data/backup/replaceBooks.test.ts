@@ -105,7 +105,7 @@ test('erasing takes the automatic copies and the files that were shared too', as
     kind: 'time',
     range: ALL_TIME,
     zone: 'UTC',
-    mark: '.',
+    decimalSeparator: '.',
   });
   await services.files.write({ folder: 'cache', path: 'INV-1.pdf' }, '%PDF');
 

@@ -1,6 +1,6 @@
 import { backedUpTables, type BackedUpTable, type Backup } from '../../domain/backup/format';
 import { tableByTable } from '../../domain/backup/tableByTable';
-import { stage, type OnProgress } from '../../domain/csv/progress';
+import { scaleProgress, type OnProgress } from '../../domain/csv/progress';
 import type { RecordOf } from '../../domain/records/tables';
 import type { AppFile, Files } from '../../services/files';
 import type { Services } from '../../services/services';
@@ -54,11 +54,11 @@ export async function restoreBackup(
     removeEverything(transaction);
     await tableByTable<RecordOf<BackedUpTable>>(
       tables,
-      stage(onProgress, 0.4, 0.8),
+      scaleProgress(onProgress, 0.4, 0.8),
       (table) => (chunk) => transaction.insertAll(table, chunk),
     );
   }
-  await writeAfterSafetyCopy(books, services, 'restore', replace, stage(onProgress, 0, 0.4));
+  await writeAfterSafetyCopy(books, services, 'restore', replace, scaleProgress(onProgress, 0, 0.4));
   // A file is itself a saved copy of what the books now hold.
   await reviseBackupState(books, (before) =>
     source === 'file' ? { savedAt: Math.max(savedAt, before.savedAt ?? 0), unsavedSince: null } : {},
@@ -85,7 +85,7 @@ export async function deleteAllData(
   }
   let copiesRemain = false;
   if (copies === 'keep') {
-    await writeAfterSafetyCopy(books, services, 'delete', startAfresh, stage(onProgress, 0, 0.9));
+    await writeAfterSafetyCopy(books, services, 'delete', startAfresh, scaleProgress(onProgress, 0, 0.9));
   } else {
     await books.write(startAfresh);
     await Promise.all([eraseCopies(services.files), eraseSharedFiles(services.files)]).catch(

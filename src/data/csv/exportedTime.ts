@@ -1,18 +1,15 @@
+import { hourlyRateAt } from '../../domain/billing/datedRates';
 import type { ExportedEntry } from '../../domain/csv/exportLayouts';
 import type { Span } from '../../domain/time/calendar';
 import type { Reader } from '../store/reader';
-import { readNamedProjects } from './namedProjects';
+import { readNameLookup } from './exportedNames';
 
 const PAGE_SIZE = 2000;
 
-/** An entry is exported whole, in the period in which it started, once its timer has stopped. */
+/** A stopped entry is exported in full, in the period that contains its start. */
 const IN_SPAN = 'startedAt >= ? and startedAt < ? and endedAt is not null';
 
-type Row = Pick<ExportedEntry, 'startedAt' | 'endedAt' | 'task' | 'note' | 'invoice'> & {
-  place: number;
-  projectId: string;
-  billable: number;
-};
+type EntryRow = Omit<ExportedEntry, 'names' | 'hourlyRate'> & { rowId: number; projectId: string };
 
 export async function readTimeTotals(
   reader: Reader,
@@ -25,30 +22,33 @@ export async function readTimeTotals(
   return totals;
 }
 
-/** Hands over a period's entries, oldest first, holding one page at a time. */
-export async function forEachPageOfTime(
+/** Calls `onPage` with the entries of a span, oldest first. Only one page is in memory at a time. */
+export async function forEachEntryPage(
   reader: Reader,
   { start, end }: Span,
   onPage: (entries: ExportedEntry[]) => Promise<void>,
 ): Promise<void> {
-  const named = await readNamedProjects(reader);
-  let last: Pick<Row, 'startedAt' | 'place'> | undefined = { startedAt: start, place: 0 };
-  while (last) {
-    const rows: Row[] = await reader.rows(
-      `select entries.rowid as place, entries.projectId, startedAt, endedAt, note, billable,
+  const getNames = await readNameLookup(reader);
+  const hourlyProjects = await reader.list('projects', `where billingModel = 'hourly'`);
+  const hourlyProjectsById = new Map(hourlyProjects.map((project) => [project.id, project]));
+  let cursor: Pick<EntryRow, 'startedAt' | 'rowId'> | undefined = { startedAt: start, rowId: 0 };
+  while (cursor) {
+    const rows: EntryRow[] = await reader.rows(
+      `select entries.rowid as rowId, entries.projectId, startedAt, endedAt, note, billable,
+         (select currency from projects where id = entries.projectId) as currency,
          coalesce(tasks.title, '') as task, coalesce(invoices.number, '') as invoice
        from entries left join tasks on tasks.id = taskId left join invoices on invoices.id = invoiceId
        where ${IN_SPAN} and (startedAt <> ? or entries.rowid > ?)
        order by startedAt, entries.rowid limit ${PAGE_SIZE}`,
-      [last.startedAt, end, last.startedAt, last.place],
+      [cursor.startedAt, end, cursor.startedAt, cursor.rowId],
     );
     await onPage(
       rows.map((row) => {
-        const { project, names } = named(row.projectId);
-        const hourlyRate = null;
-        return { ...row, ...names, billable: row.billable === 1, hourlyRate, currency: project.currency };
+        const hourlyProject = hourlyProjectsById.get(row.projectId);
+        const hourlyRate = hourlyProject ? hourlyRateAt(hourlyProject, row.startedAt) : null;
+        return Object.assign(row, { names: getNames(row.projectId), hourlyRate });
       }),
     );
-    last = rows[PAGE_SIZE - 1];
+    cursor = rows[PAGE_SIZE - 1];
   }
 }

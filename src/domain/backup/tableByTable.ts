@@ -1,5 +1,5 @@
 import { sumOf } from '../collections';
-import { inSteps, stage, type OnProgress } from '../csv/progress';
+import { forEachBatch, scaleProgress, type OnProgress } from '../csv/progress';
 import { backedUpTables, type BackedUpTable } from './format';
 
 /** Goes through every table's records, some at a time, so that the screen can draw in between. */
@@ -13,6 +13,6 @@ export async function tableByTable<Item>(
   for (const table of backedUpTables) {
     const from = visited / total;
     visited += contents[table].length;
-    await inSteps(contents[table], stage(onProgress, from, visited / total), visitorFor(table));
+    await forEachBatch(contents[table], scaleProgress(onProgress, from, visited / total), visitorFor(table));
   }
 }

@@ -1,23 +1,24 @@
 import { chunksOf } from '../collections';
 
-/** Hears how much is done, from 0 to 1. The work waits for it, which lets a screen draw. */
-export type OnProgress = (done: number) => Promise<void> | void;
+/** Receives the completed fraction, from 0 to 1. Callers await it, so that it can yield to the UI. */
+export type OnProgress = (fraction: number) => Promise<void> | void;
 
-export const ROWS_PER_STEP = 2000;
+/** Small enough for a batch's temporary objects to die in the young generation, which lowers peak memory. */
+export const BATCH_SIZE = 100;
 
-/** Progress of one stage, as a share of the whole. */
-export function stage(onProgress: OnProgress | undefined, from: number, to: number): OnProgress {
-  return (done) => onProgress?.(from + done * (to - from));
+/** Maps the progress of one phase onto the range `from` to `to` of the whole operation. */
+export function scaleProgress(onProgress: OnProgress | undefined, from: number, to: number): OnProgress {
+  return (fraction) => onProgress?.(from + fraction * (to - from));
 }
 
-export async function inSteps<Item>(
+export async function forEachBatch<Item>(
   items: readonly Item[],
-  onProgress: OnProgress,
-  work: (some: Item[]) => void,
+  onProgress: OnProgress | undefined,
+  processBatch: (batch: Item[]) => void,
 ): Promise<void> {
-  const steps = chunksOf(items, ROWS_PER_STEP);
-  for (const [index, some] of steps.entries()) {
-    work(some);
-    await onProgress((index + 1) / steps.length);
+  const batches = chunksOf(items, BATCH_SIZE);
+  for (const [index, batch] of batches.entries()) {
+    processBatch(batch);
+    await onProgress?.((index + 1) / batches.length);
   }
 }

@@ -6,11 +6,17 @@ import { useAppNavigation } from '../navigation';
 export function CsvRows(): ReactNode {
   const navigation = useAppNavigation();
   return (
-    <LinkRow
-      icon="table-arrow-right"
-      title={t('csv.export.title')}
-      subtitle={t('csv.export.about')}
-      onPress={() => navigation.navigate('Export', {})}
-    />
+    <>
+      <LinkRow
+        icon="table-arrow-left"
+        title={t('csv.import.title')}
+        onPress={() => navigation.navigate('Import')}
+      />
+      <LinkRow
+        icon="table-arrow-right"
+        title={t('csv.export.title')}
+        onPress={() => navigation.navigate('Export', {})}
+      />
+    </>
   );
 }

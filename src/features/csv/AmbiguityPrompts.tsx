@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { dateOrders } from '../../domain/csv/parseDateTime';
+import { t } from '../../i18n/text';
+import { Card } from '../../ui/Card';
+import { ChipChoice, type ChoiceProps } from '../../ui/choices';
+import { useDevice } from '../../ui/Device';
+import { Text } from '../../ui/Text';
+import type { PreviewProps } from './previewProps';
+
+const selectableUnits = ['hours', 'minutes', 'seconds'] as const;
+
+/** A prompt stays visible after it is answered, so that the answer can be changed. */
+export function AmbiguityPrompts({ preview: { parsed, options }, onChange }: PreviewProps): ReactNode {
+  const { format } = useDevice();
+  const { dateOrder: ambiguousDate, durationUnit: ambiguousDuration } = parsed.ambiguities;
+  return (
+    <>
+      {ambiguousDate && (
+        <Prompt
+          label={t('csv.import.dateOrder.question')}
+          cause={t('csv.import.dateOrder.cause', { line: ambiguousDate.line, value: ambiguousDate.value })}
+          options={dateOrders.map((value) => {
+            const date = ambiguousDate.candidates[value];
+            return {
+              value,
+              label: t(`csv.import.dateOrder.${value}`) + (date ? `: ${format.date(date)}` : ''),
+            };
+          })}
+          value={options.dateOrder}
+          onChange={(dateOrder) => onChange({ dateOrder })}
+        />
+      )}
+      {ambiguousDuration && (
+        <Prompt
+          label={t('csv.import.durationUnit.question')}
+          cause={t('csv.import.durationUnit.cause', { ...ambiguousDuration })}
+          options={selectableUnits.map((value) => ({ value, label: t(`csv.import.durationUnit.${value}`) }))}
+          value={options.durationUnit}
+          onChange={(durationUnit) => onChange({ durationUnit })}
+        />
+      )}
+    </>
+  );
+}
+
+function Prompt<Value>({ cause, ...choice }: ChoiceProps<Value> & { cause: string }): ReactNode {
+  return (
+    <Card>
+      <Text kind="strong">{choice.label}</Text>
+      <Text kind="small" tone="quiet">
+        {cause}
+      </Text>
+      <ChipChoice {...choice} />
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { useMemo, type ReactNode } from 'react';
+import { deriveHourlyRates, type PlannedProject } from '../../domain/csv/importPlan';
+import type { PlainDate } from '../../domain/time/calendar';
+import { exactDuration } from '../../domain/time/durations';
+import { t } from '../../i18n/text';
+import { useDevice } from '../../ui/Device';
+import { Row } from '../../ui/Row';
+import { useCountParams } from './useCountParams';
+
+interface Props {
+  planned: PlannedProject;
+  settledThrough: PlainDate | null;
+}
+
+export function PlannedProjectRow({ planned, settledThrough }: Props): ReactNode {
+  const { client, project, existingClient, existingProject, currency, seconds, entries } = planned;
+  const { format } = useDevice();
+  const getCountParams = useCountParams();
+  const statusText = useMemo(() => {
+    if (existingProject) return t('csv.import.projects.matched');
+    const rate = deriveHourlyRates(planned, settledThrough).pop()?.rate;
+    return rate
+      ? t('csv.import.projects.newAtRate', { rate: format.money(rate, currency) })
+      : t('csv.import.projects.newWithoutRate');
+  }, [planned, existingProject, currency, settledThrough, format]);
+  return (
+    <Row
+      title={project}
+      subtitle={`${existingClient ? client : t('csv.import.projects.newClient', { client })}\n${statusText}`}
+      value={exactDuration(seconds)}
+      caption={t('csv.entries', getCountParams(entries.length))}
+    />
+  );
+}
