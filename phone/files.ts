@@ -1,5 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import type { AppFile, Files } from '../src/services/files';
+import { readTextFile } from './readTextFile';
 
 export function pathOf({ folder, path }: AppFile): string {
   if (path.split('/').includes('..')) throw new Error('The path leaves the app’s folder');
@@ -21,7 +22,7 @@ export const files: Files = {
     await fs.writeFile(pathOf(file), text, 'utf8');
   },
   append: async (file, text) => fs.appendFile(pathOf(file), text, 'utf8'),
-  read: async (file) => fs.readFile(pathOf(file), 'utf8'),
+  read: async (file) => readTextFile(pathOf(file)),
   async move(from, to) {
     // iOS would refuse, and Android would overwrite.
     if (await fs.exists(pathOf(to))) throw new Error('The target exists');

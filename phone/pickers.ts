@@ -1,4 +1,4 @@
-import { readFile, stat, unlink } from '@dr.pogodin/react-native-fs';
+import { stat, unlink } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -10,6 +10,7 @@ import {
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { Pickers } from '../src/services/pickers';
 import { parentOf, urlOf } from './files';
+import { readTextFile } from './readTextFile';
 
 const LOGO_SIDE = 600;
 
@@ -39,7 +40,7 @@ export const pickers: Pickers = {
     try {
       // Some providers tell no size beforehand.
       if ((await stat(path)).size > maxBytes) return { name, tooLarge: true };
-      return { name, tooLarge: false, text: (await readFile(path, 'utf8')).replace(/^\uFEFF/, '') };
+      return { name, tooLarge: false, text: (await readTextFile(path)).replace(/^\uFEFF/, '') };
     } finally {
       await unlink(parentOf(path));
     }

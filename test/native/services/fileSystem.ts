@@ -26,7 +26,11 @@ export function fileSystem(folders: { cache: string; documents: string }) {
     mkdir: async (place) => fs.mkdirSync(place, { recursive: true }),
     writeFile: async (place, base64) => fs.writeFileSync(place, base64, 'base64'),
     appendFile: async (place, base64) => fs.appendFileSync(place, base64, 'base64'),
-    readFile: async (place) => fs.readFileSync(place, 'base64'),
+    async read(filePath, length, position) {
+      const bytes = fs.readFileSync(filePath).subarray(position, position + length);
+      if (Platform.OS === 'android' && bytes.length === 0) throw new Error('position is past the last byte');
+      return bytes.toString('base64');
+    },
     unlink: async (place) => fs.rmSync(place, { recursive: true }),
     stat: async (place) => describe(place),
     readDir: async (place) => fs.readdirSync(place).map((name) => describe(path.join(place, name))),

@@ -1,4 +1,6 @@
 import { files } from '../../../phone/files';
+import { CHUNK_BYTES } from '../../../phone/readTextFile';
+import { native } from './nativeModules';
 
 const inDocuments = (path: string) => ({ folder: 'documents', path }) as const;
 
@@ -10,6 +12,23 @@ test('text is written into a new folder, appended and read back as UTF-8', async
   expect(await files.read(inDocuments('copies/a.json'))).toBe('Estúdio Maré 🎬');
   expect(await files.list(inDocuments('copies'))).toEqual([{ name: 'a.json', bytes: 19 }]);
 });
+
+test('a large file is read in chunks', async () => {
+  const nativeRead = jest.spyOn(native.ReactNativeFs, 'read');
+  await files.write(inDocuments('large'), 'a'.repeat(CHUNK_BYTES * 3));
+
+  expect(await files.read(inDocuments('large'))).toHaveLength(CHUNK_BYTES * 3);
+  expect(Math.max(...nativeRead.mock.calls.map(([, length]) => length))).toBe(CHUNK_BYTES);
+});
+
+test.each([0, 1, 2, 3, 4])(
+  'a 4-byte character that starts %i bytes before a chunk ends is intact',
+  async (byteCount) => {
+    const padding = 'a'.repeat(CHUNK_BYTES - byteCount);
+    await files.write(inDocuments('large'), `${padding}🎬é`);
+    expect((await files.read(inDocuments('large'))).slice(padding.length)).toBe('🎬é');
+  },
+);
 
 test('a move never replaces a file', async () => {
   await files.write(inDocuments('new'), 'new');
