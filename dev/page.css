@@ -33,6 +33,15 @@ svg text {
   overflow: hidden;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. React Navigation's web stack sets `display: none`,
+ * where FlashList measures every row as 0 high and then renders the whole list.
+ */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #panel {
   display: none;
 }
