@@ -6,7 +6,7 @@ export async function readCurrenciesInUse(reader: Reader): Promise<string[]> {
     `select reportingCurrency as currency from settings
      union select defaultCurrency from clients
      union select currency from projects
-     union select currency from payments
+     union select currency from (select distinct currency from payments)
      union select base from manualRates
      union select quote from manualRates
      order by 1`,

@@ -11,7 +11,7 @@ function partBetween(sum: Minor, from: Minor, to: Minor, whole: Minor): Minor {
   return sum === 0 ? 0 : scale(sum, to, whole) - scale(sum, from, whole);
 }
 
-function withTaxParts(ledger: Ledger): Payment[] {
+function recalculateTaxParts(ledger: Ledger): Payment[] {
   const sharesByPayment = groupBy(ledger.shares, ({ paymentId }) => paymentId);
   const invoices = new Map(
     ledger.invoices.map((invoice) => [invoice.id, { ...invoice, covered: invoice.previouslyAllocated ?? 0 }]),
@@ -29,13 +29,11 @@ function withTaxParts(ledger: Ledger): Payment[] {
       );
       invoice.covered += amount;
     }
-    const tax = payment.settles ? scale(payment.amount, settlesTax, payment.settles) : 0;
-    return {
-      ...payment,
-      settlesTax,
-      tax,
-      credit: payment.kind === 'writeOff' ? payment.amount - settlesTax : payment.credit,
-    };
+    const tax = payment.settles && settlesTax ? scale(payment.amount, settlesTax, payment.settles) : 0;
+    const credit = payment.kind === 'writeOff' ? payment.amount - settlesTax : payment.credit;
+    // Forms recalculate the ledger on each keystroke, so unchanged payments are not copied.
+    const isUnchanged = settlesTax === payment.settlesTax && tax === payment.tax && credit === payment.credit;
+    return isUnchanged ? payment : { ...payment, settlesTax, tax, credit };
   });
 }
 
@@ -63,7 +61,7 @@ function reversing(original: Payment, allocated: Minor, refundedBefore: Minor, r
  * A refund keeps the credit that it had `before` unless its size changed, so later work cannot rewrite it.
  */
 export function withDerivedParts(ledger: Ledger, before: Ledger): Ledger {
-  const taxed = withTaxParts(ledger);
+  const taxed = recalculateTaxParts(ledger);
   const refunded = new Map<string, Minor>();
   const payments = taxed.map((payment) => {
     const original = payment.refundOf && taxed.find(({ id }) => id === payment.refundOf);
