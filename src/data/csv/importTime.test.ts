@@ -3,6 +3,7 @@ import { aClient, anEntry, aPayment, aProject, aTask, at } from '../../../test/s
 import { testServices } from '../../../test/support/services';
 import { timeFiles } from '../../../test/support/timeFiles';
 import { buildTimesheet, importText } from '../../../test/support/timeImports';
+import { addDays } from '../../domain/time/calendar';
 import { readBilledProjects } from '../billing/billedProjects';
 import type { Books } from '../store/books';
 import { undoImport } from './undoImport';
@@ -36,6 +37,14 @@ describe('deduplication', () => {
   test('three identical rows after two add one entry', async () => {
     const row = '2026-03-02,Fern Press,Atlas,,1';
     expect(await countAddedEntries(buildTimesheet(row, row), buildTimesheet(row, row, row))).toBe(1);
+  });
+
+  test('matches existing entries across several pages', async () => {
+    const rows = Array.from(
+      { length: 2100 },
+      (_, index) => `${addDays('2020-01-01', index)},Fern Press,Atlas,,1`,
+    );
+    expect(await countAddedEntries(buildTimesheet(...rows.slice(1)), buildTimesheet(...rows))).toBe(1);
   });
 
   test('matches a row when the second file has no client column', async () => {

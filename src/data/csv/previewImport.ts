@@ -1,5 +1,5 @@
 import type { CsvTable } from '../../domain/csv/csvTable';
-import type { ExistingEntry } from '../../domain/csv/deduplicate';
+import { createCandidateFilter, type ExistingEntry } from '../../domain/csv/deduplicate';
 import type { FileError } from '../../domain/csv/importErrors';
 import { planImport, type ImportPlan } from '../../domain/csv/importPlan';
 import type { FallbackNames } from '../../domain/csv/names';
@@ -20,6 +20,29 @@ export interface ImportPreview {
   plan: ImportPlan;
 }
 
+const PAGE_SIZE = 1000;
+
+/** Scans all entries, because an edit can move an imported entry to any date, but retains only the candidates. */
+async function readDuplicateCandidates(
+  reader: Reader,
+  entries: readonly ParsedEntry[],
+): Promise<ExistingEntry[]> {
+  const isCandidate = createCandidateFilter(entries);
+  const candidates: ExistingEntry[] = [];
+  let lastRowId: number | undefined = 0;
+  while (lastRowId !== undefined) {
+    const page: (ExistingEntry & { rowId: number })[] = await reader.rows(
+      `select entries.rowid as rowId, startedAt, endedAt, importKey, projects.name as project, clients.name as client
+       from entries cross join projects on projects.id = projectId cross join clients on clients.id = clientId
+       where entries.rowid > ? order by entries.rowid limit ${PAGE_SIZE}`,
+      [lastRowId],
+    );
+    candidates.push(...page.filter(isCandidate));
+    lastRowId = page[PAGE_SIZE - 1]?.rowId;
+  }
+  return candidates;
+}
+
 export async function readImportPlan(
   reader: Reader,
   entries: readonly ParsedEntry[],
@@ -30,10 +53,7 @@ export async function readImportPlan(
     reportingCurrency: (await readSettings(reader)).reportingCurrency,
     clients: await reader.list('clients', 'order by createdAt'),
     projects: await reader.list('projects', `order by status <> 'active', createdAt`),
-    entries: await reader.rows<ExistingEntry>(
-      `select startedAt, endedAt, importKey, projects.name as project, clients.name as client
-       from entries cross join projects on projects.id = projectId cross join clients on clients.id = clientId`,
-    ),
+    entries: await readDuplicateCandidates(reader, entries),
   };
   return planImport(entries, existing, fallbackNames, onProgress);
 }

@@ -38,6 +38,14 @@ function createImportKeyBuilder(customNames: Names): (entry: ParsedEntry) => str
   };
 }
 
+/** Returns a cheap test that is false for any existing entry that cannot be a duplicate of one of `entries`. */
+export function createCandidateFilter(entries: readonly ParsedEntry[]): (existing: ExistingEntry) => boolean {
+  const starts = new Set(entries.map(({ start }) => start));
+  const startKeys = new Set(entries.map(({ row }) => row.interval.startKey));
+  return ({ startedAt, importKey }) =>
+    starts.has(startedAt) || startKeys.has(importKey?.split(' ', 1)[0] ?? '');
+}
+
 /**
  * Returns the entries that are not in the database. An existing entry matches at most one parsed entry, so
  * identical rows are all imported, but only once.
