@@ -93,7 +93,8 @@ function reconcile(books: Required<Records>) {
       books.projects.find(({ id }) => id === invoice.projectId)?.currency ?? invoice.currency;
     document.subtotal = totalOf(document.lines);
     document.discountAmount %= document.subtotal + 1;
-    invoice.preTax = document.subtotal - document.discountAmount;
+    invoice.refundCredit %= document.subtotal - document.discountAmount + 1;
+    invoice.preTax = document.subtotal - document.discountAmount - invoice.refundCredit;
     invoice.total = invoice.preTax + totalOf(document.taxes);
     if (!invoice.detached) return;
     invoice.detached.paid %= invoice.total + 1;
