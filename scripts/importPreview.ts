@@ -22,6 +22,7 @@ import { t } from '../src/i18n/text';
 
 const FLAGS = {
   zone: '--zone ZONE',
+  year: '--year YYYY',
   dateOrder: `--order ${dateOrders.join('|')}`,
   durationUnit: `--unit ${durationUnits.join('|')}`,
   column: '--column FIELD=NUMBER',
@@ -34,6 +35,11 @@ function parseChoice<Choice extends string>(value: string, choices: readonly Cho
   const choice = choices.find((candidate) => candidate === value);
   if (!choice) throw new Error(`"${value}" is not one of ${choices.join(', ')}.`);
   return choice;
+}
+
+function parseYear(value: string): number {
+  if (!/^(19[89]|20\d)\d$/.test(value)) throw new Error(`--year must be from 1980 to 2099, got "${value}".`);
+  return Number(value);
 }
 
 /** Each of `overrides` has the form FIELD=NUMBER, with a 1-based column number. */
@@ -67,7 +73,7 @@ function explainEmptyResult(
       .map((row) => `${t('csv.import.skipped.line', { line: row.line })}: ${formatSkipReason(row)}`);
     return [t('csv.import.noValidRows'), ...reasons];
   }
-  return (['dateOrder', 'durationUnit'] as const).flatMap((option) => {
+  return (['year', 'dateOrder', 'durationUnit'] as const).flatMap((option) => {
     const ambiguity = ambiguities[option];
     if (!ambiguity || options[option]) return [];
     const cause = t(`csv.import.${option}.cause`, { line: ambiguity.line, value: ambiguity.value });
@@ -87,6 +93,7 @@ async function createPreview(): Promise<object> {
     allowPositionals: true,
     options: {
       zone: { type: 'string', default: DateTime.local().zoneName },
+      year: { type: 'string' },
       order: { type: 'string' },
       unit: { type: 'string' },
       column: { type: 'string', multiple: true, default: [] },
@@ -102,6 +109,7 @@ async function createPreview(): Promise<object> {
   const options: ParseOptions = {
     zone,
     columns: applyColumnOverrides(table, values.column),
+    year: values.year === undefined ? undefined : parseYear(values.year),
     dateOrder: values.order === undefined ? undefined : parseChoice(values.order, dateOrders),
     durationUnit: values.unit === undefined ? undefined : parseChoice(values.unit, durationUnits),
     fillDates: values['fill-dates'],

@@ -5,8 +5,8 @@ import { fold } from '../search';
  * tries a file's heading first in full and then without its bracketed suffix.
  */
 const headingsByField = {
-  date: `start date, date, work date, spent date, date worked, datum, startdatum, fecha de inicio, fecha,
-    data de inicio, data, date de debut, дата начала, дата, day`,
+  date: `start date, date, work date, spent date, date worked, date of work, datum, startdatum, fecha de inicio,
+    fecha, data de inicio, data, date de debut, дата начала, дата, day`,
   start: `start time, time started, start, started, started at, from, begin, time in, clock in, in, startzeit,
     von, beginn, anfang, hora de inicio, inicio, desde, entrada, heure de debut, debut, время начала, начало`,
   endDate: `end date, stop date, enddatum, fecha de finalizacion, data final, data de termino, date de fin,
@@ -18,7 +18,7 @@ const headingsByField = {
     duracao, duree, продолжительность, длительность, hours, hours worked, worked hours, hours spent, hrs,
     time spent, time worked, stunden, arbeitszeit, horas, heures, часы, time (decimal), time (hours),
     decimal hours, duration hours, duration minutes, minutes, mins, minuten, minutos, time (min),
-    time (minutes), duration seconds, seconds, total hours, total time`,
+    time (minutes), duration seconds, seconds, total hours, total time, no of hours, number of hours, std`,
   break: `break, breaks, break time, break minutes, break hours, unpaid break, lunch, lunch break, pause, pausa,
     descanso, intervalo`,
   client: 'client, client name, customer, customer name, kunde, cliente, клиент, company',
@@ -26,7 +26,8 @@ const headingsByField = {
   task: `task, task name, activity, aufgabe, tatigkeit, tarea, actividad, tarefa, atividade, tache, activite,
     задача`,
   note: `description, note, notes, comment, comments, details, work done, work description, task description,
-    memo, beschreibung, notiz, bemerkung, kommentar, descripcion, descricao, notas, описание`,
+    memo, beschreibung, notiz, bemerkung, kommentar, descripcion, descricao, notas, описание,
+    work, what, what i did, tasks, activities, topic, summary, leistung, was`,
   billable: 'billable, abrechenbar, facturable, faturavel, оплачиваемый',
   rate: `hourly rate, hourly price, billable rate, rate per hour, stundensatz, preis pro stunde,
     abrechenbarer tarif, tarifa facturable, tarifa, taxa faturavel, valor por hora, taux horaire, rate`,

@@ -1,4 +1,4 @@
-import { matchColumns, type ColumnMap } from './columns';
+import { fields, matchColumns, type ColumnMap } from './columns';
 import { parseRowBatches, type CsvRow } from './csvRows';
 import type { FileError } from './importErrors';
 import { inferColumns } from './inferColumns';
@@ -21,7 +21,7 @@ interface Candidate {
   delimiter: string;
   headerRow: CsvRow | undefined;
   dataRows: string[][];
-  knownHeadingCount: number;
+  headerScore: number;
   hasDates: boolean;
   columnCount: number;
 }
@@ -33,37 +33,38 @@ const MAX_SAMPLE_LENGTH = 60;
 
 const containsDate = (cells: string[]): boolean => cells.some((cell) => parseDateTime(cell)?.date);
 
-function countKnownHeadings({ cells }: CsvRow): number {
+/** The number of known headings, or 0 for fewer than two. A row that can date its entries outranks all that cannot. */
+function scoreHeader({ cells }: CsvRow): number {
   if (containsDate(cells)) return 0;
   const columns = matchColumns(cells.filter((cell) => cell.length < MAX_HEADING_LENGTH));
-  return Object.values(columns).filter((index) => index !== null).length;
+  const headingCount = fields.filter((field) => columns[field] !== null).length;
+  if (headingCount < 2) return 0;
+  return columns.date !== null || columns.start !== null ? headingCount + fields.length : headingCount;
 }
 
-/** The header is the row with the most known headings or, without one, the row above the first date. */
+/** The header is the row with the highest score or, if all score 0, the row above the first date. */
 function createCandidate(text: string, delimiter: string): Candidate {
   const [firstBatch = []] = parseRowBatches(text, delimiter);
   const rows = firstBatch.filter(({ cells }) => cells.filter(Boolean).length > 1);
-  const headingCounts = rows.map(countKnownHeadings);
-  const knownHeadingCount = Math.max(0, ...headingCounts);
+  const scores = rows.map(scoreHeader);
+  const headerScore = Math.max(0, ...scores);
   const firstDateIndex = rows.findIndex(({ cells }) => containsDate(cells));
   const hasDates = firstDateIndex >= 0;
 
   let headerIndex = 0;
-  if (knownHeadingCount > 1) headerIndex = headingCounts.indexOf(knownHeadingCount);
+  if (headerScore > 0) headerIndex = scores.indexOf(headerScore);
   else if (hasDates) headerIndex = firstDateIndex - 1;
 
   const headerRow = rows[headerIndex];
   const dataRows = rows.slice(headerIndex + 1).map(({ cells }) => cells);
   const columnCount = headerRow?.cells.length ?? Math.max(0, ...dataRows.map((cells) => cells.length));
-  return { delimiter, headerRow, dataRows, knownHeadingCount, hasDates, columnCount };
+  return { delimiter, headerRow, dataRows, headerScore, hasDates, columnCount };
 }
 
 /** Sorts the best candidate first. */
 function compareCandidates(a: Candidate, b: Candidate): number {
   return (
-    b.knownHeadingCount - a.knownHeadingCount ||
-    Number(b.hasDates) - Number(a.hasDates) ||
-    b.columnCount - a.columnCount
+    b.headerScore - a.headerScore || Number(b.hasDates) - Number(a.hasDates) || b.columnCount - a.columnCount
   );
 }
 
@@ -76,13 +77,15 @@ export function detectTable(content: string): CsvTable | FileError {
   // CRLF stays as it is, which avoids copying the text: rows are split at LF and cells are trimmed.
   const text = content.replace(/\r(?!\n)/g, '\n').trimEnd();
   if (text === '') return { error: 'empty' };
+  // UTF-16 text and XLSX workbooks have NUL bytes near their start.
+  if (text.slice(0, 16).includes('\0')) return { error: 'notUtf8' };
 
   // Papa's delimiter detection reads only the first rows, where a title or a decimal comma misleads it.
   const prefix = text.slice(0, DETECTION_LENGTH);
   const [best] = DELIMITERS.map((delimiter) => createCandidate(prefix, delimiter)).sort(compareCandidates);
   if (!best?.columnCount) return { error: 'notATable' };
   const { delimiter, headerRow, dataRows } = best;
-  if (dataRows.length === 0) return { error: best.knownHeadingCount > 1 ? 'noRows' : 'notATable' };
+  if (dataRows.length === 0) return { error: best.headerScore > 0 ? 'noRows' : 'notATable' };
 
   const headerLine = headerRow?.line ?? 0;
   const hasPaddedCells = prefix.split('\n', headerLine)[headerLine - 1]?.includes(`${delimiter} `);

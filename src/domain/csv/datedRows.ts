@@ -1,11 +1,13 @@
 import { memoize } from '../memoize';
-import { fields, normalizeText, type ColumnMap, type Field } from './columns';
+import { fields, type ColumnMap, type Field } from './columns';
 import { parseRowBatches, type CsvRow } from './csvRows';
 import type { CsvTable } from './csvTable';
 import { unescapeFormula } from './formatCsv';
 import { createSkippedRow, MAX_ROWS, type FileError, type SkippedRow } from './importErrors';
 import { parseDateTime, splitTimeRange, type DateCandidates, type ParsedDateTime } from './parseDateTime';
 import type { OnProgress } from './progress';
+import { isTotalLabel } from './totalRows';
+import { createYearAssigner, parseYearlessDate, PLACEHOLDER_YEAR } from './yearlessDates';
 
 type FieldCells = Record<Field, string>;
 
@@ -15,13 +17,12 @@ export interface DatedRow {
   cells: FieldCells;
   start: ParsedDateTime;
   end: ParsedDateTime;
+  /** The date cell has no year, so `start.date` depends on the `year` option. */
+  isYearless: boolean;
 }
 
 /** Higher than `MAX_ROWS`, because a spreadsheet may save a million empty rows. */
 const MAX_LINES = 2_000_000;
-
-const totalLabelPattern =
-  /^((grand|sub|daily|weekly|monthly|week|month)[ -]?)?(totals?|sum|summe|gesamt\w*|suma|soma)\b/;
 
 /** Stops counting above `MAX_LINES`. */
 function countLines(text: string): number {
@@ -59,20 +60,27 @@ function alignWithHeader(
   return [...cells.slice(0, lastIndex), cells.slice(lastIndex).filter(Boolean).join(`${delimiter} `)];
 }
 
-function hasOnlyDuration({ duration, start, client, project, task, note }: FieldCells): boolean {
-  return duration !== '' && !(start || client || project || task || note);
+/** Returns the non-empty cells that describe the work. A total row has none, or only its label. */
+function getDescriptiveCells({ start, client, project, task, note }: FieldCells): string[] {
+  return [start, client, project, task, note].filter(Boolean);
+}
+
+function isLabelledTotal(cells: FieldCells): boolean {
+  const descriptiveCells = getDescriptiveCells(cells);
+  return isTotalLabel(cells.date) || (descriptiveCells.length === 1 && descriptiveCells.every(isTotalLabel));
 }
 
 /** Calls `onRow` for each row that has a date, without retaining it. Resolves with the skipped rows. */
 export async function forEachDatedRow(
   table: CsvTable,
-  { columns, fillDates }: { columns: ColumnMap; fillDates?: boolean },
+  { columns, fillDates, year }: { columns: ColumnMap; fillDates?: boolean; year?: number },
   onRow: (row: DatedRow) => void,
   onProgress: OnProgress,
 ): Promise<SkippedRow[] | FileError> {
   const lineCount = countLines(table.text);
   if (lineCount > MAX_LINES) return { error: 'tooManyRows' };
   const parseCell = memoize(parseDateTime);
+  const assignYear = createYearAssigner(year ?? PLACEHOLDER_YEAR);
   const skipped: SkippedRow[] = [];
   let rowCount = 0;
   let previousDate: DateCandidates | null = null;
@@ -92,13 +100,17 @@ export async function forEachDatedRow(
     const alignedCells = alignWithHeader(table, columns, row.cells);
     if (!alignedCells) return createSkippedRow(line, 'extraCells');
     const cells = mapCellsToFields(alignedCells, columns);
-    const start = combineDateAndTime(cells.date, cells.start);
+    if (isLabelledTotal(cells)) return createSkippedRow(line, 'total');
+
+    let start = combineDateAndTime(cells.date, cells.start);
+    const yearlessDate = start.date ? null : parseYearlessDate(cells.date);
+    // The date cell is left out, because `14.05` is also a valid time of day.
+    if (yearlessDate) start = { ...combineDateAndTime('', cells.start), date: assignYear(yearlessDate) };
     if (!start.date) {
-      const hasTotalLabel = row.cells.some((cell) => totalLabelPattern.test(normalizeText(cell)));
-      if (hasTotalLabel) return createSkippedRow(line, 'total');
+      if (row.cells.some(isTotalLabel)) return createSkippedRow(line, 'total');
       const dateCell = columns.date === null ? cells.start : cells.date;
       if (dateCell) return createSkippedRow(line, 'invalidDate', dateCell);
-      if (hasOnlyDuration(cells)) return createSkippedRow(line, 'total');
+      if (cells.duration && getDescriptiveCells(cells).length === 0) return createSkippedRow(line, 'total');
       if (!fillDates || !previousDate) return createSkippedRow(line, 'missingDate');
       start.date = previousDate;
     }
@@ -106,7 +118,7 @@ export async function forEachDatedRow(
     const end = combineDateAndTime(cells.endDate, cells.end);
     // Spreadsheets often save a plain date with the time 00:00.
     if (!cells.start && start.time === 0 && !parseCell(cells.endDate)?.time) start.time = null;
-    return { line, cells, start, end };
+    return { line, cells, start, end, isYearless: yearlessDate !== null };
   }
 
   for (const batch of parseRowBatches(table.text, table.delimiter)) {

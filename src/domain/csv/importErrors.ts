@@ -6,7 +6,7 @@ export const MAX_ROW_HOURS = 1000;
 
 /** An error that prevents the import of the whole file. */
 export interface FileError {
-  error: 'tooLarge' | 'tooManyRows' | 'empty' | 'notATable' | 'noRows' | 'malformedRow';
+  error: 'tooLarge' | 'tooManyRows' | 'empty' | 'notUtf8' | 'notATable' | 'noRows' | 'malformedRow';
   line?: number;
 }
 

@@ -1,5 +1,5 @@
 import { matchColumns, normalizeText, type ColumnMap } from './columns';
-import { splitTimeRange } from './parseDateTime';
+import { parseDateTime, splitTimeRange } from './parseDateTime';
 
 /** Maps columns by heading, and by their values where the heading is ambiguous. Unclear columns stay unmapped. */
 export function inferColumns(header: string[], sampleRows: string[][]): ColumnMap {
@@ -8,10 +8,25 @@ export function inferColumns(header: string[], sampleRows: string[][]): ColumnMa
     sampleRows.map((cells) => cells[index] ?? '').filter((cell) => /\d/.test(cell));
   const hasTimeValues = (index: number): boolean =>
     getNumericCells(index).some((cell) => /^\d+:\d\d[\d: apm]*$/i.test(cell));
+  const hasMostlyRanges = (index: number): boolean =>
+    getNumericCells(index).filter(splitTimeRange).length > getNumericCells(index).length / 2;
   const findNumericColumn = (pattern: RegExp): number =>
     header.findIndex(
       (heading, index) => pattern.test(normalizeText(heading)) && getNumericCells(index).length > 0,
     );
+
+  // A heading that spans two merged columns: the weekday, then the date.
+  const hasDateValues = (index: number): boolean =>
+    getNumericCells(index).some((cell) => parseDateTime(cell)?.date);
+  if (columns.date !== null && header[columns.date + 1] === '') {
+    if (!hasDateValues(columns.date) && hasDateValues(columns.date + 1)) columns.date++;
+  }
+
+  // "Hours" can hold ranges such as `9-5`.
+  if (columns.duration !== null && columns.start === null && hasMostlyRanges(columns.duration)) {
+    columns.start = columns.duration;
+    columns.duration = null;
+  }
 
   // "Total" can be a duration or an amount of money.
   const totalIndex = findNumericColumn(/^(total|gesamt|summe)$/);
@@ -20,8 +35,8 @@ export function inferColumns(header: string[], sampleRows: string[][]): ColumnMa
   // "Time" can be a start time or a duration.
   const timeIndex = findNumericColumn(/^(time|zeit|tiempo|tempo|temps)$/);
   if (timeIndex >= 0) {
-    const hasRanges = getNumericCells(timeIndex).every(splitTimeRange);
-    if (hasRanges || (hasTimeValues(timeIndex) && columns.duration !== null)) columns.start ??= timeIndex;
+    if (hasMostlyRanges(timeIndex) || (hasTimeValues(timeIndex) && columns.duration !== null))
+      columns.start ??= timeIndex;
     else if (!hasTimeValues(timeIndex) || columns.start !== null) columns.duration ??= timeIndex;
   }
 

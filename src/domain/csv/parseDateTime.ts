@@ -97,7 +97,7 @@ const dateTimePattern =
 /** Parses a date, a time of day or both. Returns null if `cell` is none of these. */
 export function parseDateTime(cell: string): ParsedDateTime | null {
   if (cell.length > MAX_DATE_TIME_LENGTH) return null;
-  const text = normalizeText(cell).replace(/ ?uhr$/, '');
+  const text = normalizeText(cell).replace(/(\d) ?(?:uhr|h)$/, '$1');
   const [, dateText, timeText, offsetText = ''] = dateTimePattern.exec(text) ?? [];
   if (timeText) {
     const date = dateText ? parseDate(dateText) : null;
@@ -110,10 +110,10 @@ export function parseDateTime(cell: string): ParsedDateTime | null {
   return time === null ? parseSerialDate(text) : { date: null, time, offset: null };
 }
 
-const timeRangePattern = /^(\d[\d:.]{0,7} ?(?:[ap]m?)?) ?(?:-|–|to) ?(\d[\d:.]{0,7} ?(?:[ap]m?)?)$/i;
+const timeRangePattern = /^(\d[\d:.h]{0,7} ?(?:[ap]m?)?) ?(?:-|–|to) ?(\d[\d:.h]{0,7} ?(?:[ap]m?)?)$/i;
 
 /** Splits a cell such as `9:30 - 11:00`. */
 export function splitTimeRange(cell: string): { start: string; end: string } | null {
   const [, start, end] = timeRangePattern.exec(cell) ?? [];
-  return start && end ? { start, end } : null;
+  return start && end ? { start: start.trim(), end } : null;
 }

@@ -21,7 +21,7 @@ export function parseHeadingUnit(heading: string): DurationUnit | null {
   const text = normalizeText(heading);
   if (/minut|\bmins?\b/.test(text)) return 'minutes';
   if (/second|sekund|segund|\bsecs?\b|\(s\)/.test(text)) return 'seconds';
-  return /hour|stunden|horas|heures|часы|de[cz]imal|\b(h|hrs)\b/.test(text) ? 'hours' : null;
+  return /hour|stunden|horas|heures|часы|de[cz]imal|\b(h|hrs|std)\b/.test(text) ? 'hours' : null;
 }
 
 /** Extends `parseDuration` with the formats that occur only in files. */
@@ -47,7 +47,9 @@ function parseSeconds(text: string): number | null {
 
 export function parseDurationCell(cell: string): ParsedDuration | null {
   if (cell.length > MAX_NUMBER_LENGTH) return null;
-  const text = normalizeText(cell).replace(/(std|stunden?|horas?|heures?|hrs?)\.?$/, 'h');
+  const text = normalizeText(cell)
+    .replace(/([a-z])(?:[.,]| and\b)(?!\d)/g, '$1')
+    .replace(/(?:std|stunden?|horas?|heures?|hrs?)\b/, 'h');
   // No entry lasts 1,250 hours, so a single separator is always the decimal separator.
   const decimal = parseDecimal(text, /\.\d*$/.test(text) ? '.' : ',', MAX_NUMBER_LENGTH);
   if (decimal.ok) return { unitless: Number(decimal.value) };

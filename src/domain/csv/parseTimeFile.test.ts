@@ -44,6 +44,10 @@ test.each([
 
 test.each([
   ['1:30', 'Duration', 5400],
+  ['45 Min.', 'Dauer', 2700],
+  ['1 Std. 15 Min.', 'Dauer', 4500],
+  ['1 hour and 15 minutes', 'Time spent', 4500],
+  ['7.5', 'No. of hours', 27_000],
   ['90m', 'Duration', 5400],
   ['1:5:3', 'Duration', 3903],
   ['18:25 min', 'Duration', 1105],

@@ -30,6 +30,8 @@ export interface ParseOptions {
   /** `dateOrder` and `durationUnit` apply only if the file is ambiguous. */
   dateOrder?: DateOrder;
   durationUnit?: DurationUnit;
+  /** The year of the first date that has none. Later such dates continue from it. */
+  year?: number;
   /** Rows without a date inherit the date of the previous row. */
   fillDates?: boolean;
 }
@@ -37,6 +39,7 @@ export interface ParseOptions {
 export type RequiredField = 'date' | 'duration';
 
 interface Ambiguities {
+  year?: AmbiguousCell;
   dateOrder?: AmbiguousDate;
   durationUnit?: AmbiguousCell;
 }
@@ -50,7 +53,7 @@ export interface ParseResult {
   entries: ParsedEntry[];
   skipped: SkippedRow[];
   /** The number of rows with each kind of adjustment. */
-  adjustments: Record<'untimed' | 'split' | 'pmAssumed' | 'truncated', number>;
+  adjustments: Record<'untimed' | 'split' | 'pmAssumed' | 'truncated' | 'undecodable', number>;
 }
 
 const incompleteResult: ParseResult = {
@@ -59,7 +62,7 @@ const incompleteResult: ParseResult = {
   ambiguities: {},
   entries: [],
   skipped: [],
-  adjustments: { untimed: 0, split: 0, pmAssumed: 0, truncated: 0 },
+  adjustments: { untimed: 0, split: 0, pmAssumed: 0, truncated: 0, undecodable: 0 },
 };
 
 function findMissingFields({ sampleValues }: CsvTable, columns: ColumnMap): RequiredField[] {
@@ -73,6 +76,11 @@ function findMissingFields({ sampleValues }: CsvTable, columns: ColumnMap): Requ
   if (!hasDate) missingFields.push('date');
   if (!isMapped('duration') && !(hasStart && hasEnd)) missingFields.push('duration');
   return missingFields;
+}
+
+/** A UTF-8 decoder substitutes U+FFFD for the accented letters of a legacy encoding. */
+function hasReplacementCharacter({ client, project, task, note }: ParsedRow): boolean {
+  return [client, project, task, note].some((text) => text.includes('\uFFFD'));
 }
 
 /** Parses with an assumed date order and duration unit, and again if the detected ones differ. */
@@ -96,8 +104,10 @@ async function parseRows(
   const unitDetector = createDurationUnitDetector(context.parseDuration);
   const rows: ParsedRow[] = [];
   const invalidRows: SkippedRow[] = [];
+  let yearlessDate: AmbiguousCell | undefined;
 
   function addRow(row: DatedRow): void {
+    if (row.isYearless) yearlessDate ??= { line: row.line, value: row.cells.date };
     orderDetector.addRow(row);
     if (!headingUnit) unitDetector.addRow(row);
     const interval = resolveInterval(row, context);
@@ -121,7 +131,7 @@ async function parseRows(
   return {
     rows,
     skipped: [...undatedRows, ...invalidRows].sort((a, b) => a.line - b.line),
-    ambiguities: { dateOrder: ambiguousDate, durationUnit: ambiguousDuration },
+    ambiguities: { year: yearlessDate, dateOrder: ambiguousDate, durationUnit: ambiguousDuration },
   };
 }
 
@@ -138,6 +148,9 @@ export async function parseTimeFile(
   const parsed = await parseRows(table, options, converter, scaleProgress(onProgress, 0, 0.85));
   if ('error' in parsed) return parsed;
   const { rows, skipped, ambiguities } = parsed;
+  // The year comes first, because the candidates of an ambiguous date depend on it.
+  if (ambiguities.year && !options.year)
+    return { ...incompleteResult, ambiguities: { year: ambiguities.year } };
   if ((ambiguities.dateOrder && !options.dateOrder) || (ambiguities.durationUnit && !options.durationUnit)) {
     return { ...incompleteResult, ambiguities };
   }
@@ -156,6 +169,7 @@ export async function parseTimeFile(
     split: rows.filter(({ interval }) => interval.seconds > DAY_SECONDS).length,
     pmAssumed: rows.filter(({ interval }) => interval.isPmAssumed).length,
     truncated: rows.filter(({ isTruncated }) => isTruncated).length,
+    undecodable: rows.filter(hasReplacementCharacter).length,
   };
   return { isComplete: true, missingFields, ambiguities, entries, skipped, adjustments };
 }

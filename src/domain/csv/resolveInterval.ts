@@ -2,7 +2,7 @@ import { DAY_MS, type Instant, type PlainDate } from '../time/calendar';
 import type { ZoneConverter } from '../time/zoneConverter';
 import type { DatedRow } from './datedRows';
 import { createSkippedRow, MAX_ROW_HOURS, type SkippedRow } from './importErrors';
-import { parseUtcOffset, type DateOrder } from './parseDateTime';
+import { DAY_SECONDS, parseUtcOffset, type DateOrder } from './parseDateTime';
 import { convertToSeconds, type DurationUnit, type ParsedDuration } from './parseDurationCell';
 
 export interface IntervalContext {
@@ -20,7 +20,7 @@ export interface RowInterval {
   seconds: number;
   /** Identifies the start as written in the file, independently of the import's time zone. */
   startKey: string;
-  /** The end time has no AM or PM and was taken as PM, as in 9:00 to 5:00. */
+  /** A time without AM or PM was taken as PM. */
   isPmAssumed: boolean;
 }
 
@@ -32,6 +32,21 @@ const roundingTolerance: Record<DurationUnit, number> = { hours: 18, minutes: 59
 /** An hour from 1 to 12 with neither a leading zero nor AM or PM. */
 const twelveHourPattern = /^([1-9]|1[0-2])([:.]\d\d){0,2}$/;
 
+const HALF_DAY_SECONDS = DAY_SECONDS / 2;
+
+/** Returns the endpoint that omits AM or PM and has to be PM for the row to last under 12 hours, if any. */
+function findImpliedPm({ cells, start, end }: DatedRow): 'start' | 'end' | null {
+  if (start.time === null || end.time === null || end.date) return null;
+  if ((end.time - start.time + DAY_SECONDS) % DAY_SECONDS <= HALF_DAY_SECONDS) return null;
+  const hasMeridiem = (cell: string): boolean => /[ap]\.? ?m?\.?$/i.test(cell);
+  // `1-3pm`
+  if (twelveHourPattern.test(cells.start) && hasMeridiem(cells.end) && start.time < HALF_DAY_SECONDS)
+    return 'start';
+  // `9-5` and `1pm-3`, but not `18:00-7:00`, whose start shows a 24-hour clock.
+  const isTwelveHourStart = start.time < 13 * 3600 || hasMeridiem(cells.start);
+  return isTwelveHourStart && twelveHourPattern.test(cells.end) && end.time < start.time ? 'end' : null;
+}
+
 function resolveEndpoints(
   row: DatedRow,
   date: PlainDate,
@@ -41,18 +56,23 @@ function resolveEndpoints(
   const toInstant = (localTime: number, offset: number | null): Instant =>
     offset === null ? converter.toInstant(localTime) : localTime - offset;
 
-  const localStart = Date.parse(date) + row.start.time * 1000;
+  const impliedPm = findImpliedPm(row);
+  const localStart =
+    Date.parse(date) + (row.start.time + (impliedPm === 'start' ? HALF_DAY_SECONDS : 0)) * 1000;
   const startOffset = row.start.offset ?? parseUtcOffset(row.cells.offset);
   const start = toInstant(localStart, startOffset);
   const startKey = startOffset === null ? `${localStart / 1000}` : `${start / 1000}Z`;
 
   const endDate = row.end.date || row.cells.endDate ? row.end.date?.[dateOrder] : date;
   if (row.end.time === null || !endDate) return { start, end: null, startKey, isPmAssumed: false };
-  let localEnd = Date.parse(endDate) + row.end.time * 1000;
-  const wrapsAround = !row.end.date && localEnd < localStart;
-  const isPmAssumed = wrapsAround && row.start.time < 13 * 3600 && twelveHourPattern.test(row.cells.end);
-  if (wrapsAround) localEnd += isPmAssumed ? DAY_MS / 2 : DAY_MS;
-  return { start, end: toInstant(localEnd, row.end.offset ?? startOffset), startKey, isPmAssumed };
+  let localEnd = Date.parse(endDate) + (row.end.time + (impliedPm === 'end' ? HALF_DAY_SECONDS : 0)) * 1000;
+  if (!row.end.date && localEnd < localStart) localEnd += DAY_MS;
+  return {
+    start,
+    end: toInstant(localEnd, row.end.offset ?? startOffset),
+    startKey,
+    isPmAssumed: impliedPm !== null,
+  };
 }
 
 /** Names the cause for a row that has neither a valid duration nor a valid start and end. */
@@ -66,7 +86,7 @@ function diagnoseMissingDuration({ line, cells, start, end }: DatedRow): Skipped
 
 /** Returns null if `cell` is invalid. */
 function parseBreakSeconds(cell: string, { breakUnit, parseDuration }: IntervalContext): number | null {
-  if (!cell) return 0;
+  if (!cell || /^(no|none|n\/a)$/i.test(cell)) return 0;
   const duration = parseDuration(cell);
   if (!duration) return null;
   // Without a unit in the heading, a break of 1 is an hour and a break of 30 is minutes.
@@ -98,5 +118,5 @@ export function resolveInterval(row: DatedRow, context: IntervalContext): RowInt
   if (seconds === 0) return createSkippedRow(line, 'zeroDuration');
   if (seconds < 0) return createSkippedRow(line, 'negativeDuration');
   if (seconds > MAX_ROW_HOURS * 3600) return createSkippedRow(line, 'tooLong');
-  return { date, start, seconds, startKey, isPmAssumed: isPmAssumed && !duration };
+  return { date, start, seconds, startKey, isPmAssumed };
 }

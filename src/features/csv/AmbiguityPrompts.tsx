@@ -8,13 +8,31 @@ import { Text } from '../../ui/Text';
 import type { PreviewProps } from './previewProps';
 
 const selectableUnits = ['hours', 'minutes', 'seconds'] as const;
+const SELECTABLE_YEAR_COUNT = 8;
 
 /** A prompt stays visible after it is answered, so that the answer can be changed. */
 export function AmbiguityPrompts({ preview: { parsed, options }, onChange }: PreviewProps): ReactNode {
-  const { format } = useDevice();
-  const { dateOrder: ambiguousDate, durationUnit: ambiguousDuration } = parsed.ambiguities;
+  const { format, today } = useDevice();
+  const {
+    year: yearlessDate,
+    dateOrder: ambiguousDate,
+    durationUnit: ambiguousDuration,
+  } = parsed.ambiguities;
+  const recentYears = Array.from(
+    { length: SELECTABLE_YEAR_COUNT },
+    (_, index) => Number(today.slice(0, 4)) - index,
+  );
   return (
     <>
+      {yearlessDate && (
+        <Prompt
+          label={t('csv.import.year.question')}
+          cause={t('csv.import.year.cause', { ...yearlessDate })}
+          options={recentYears.map((value) => ({ value, label: String(value) }))}
+          value={options.year}
+          onChange={(year) => onChange({ year })}
+        />
+      )}
       {ambiguousDate && (
         <Prompt
           label={t('csv.import.dateOrder.question')}

@@ -38,6 +38,14 @@ describe('import', () => {
     expect(await books.list('entries')).toMatchObject([{ startedAt: at('2026-05-11T08:00') }]);
   });
 
+  test('uses the selected year', async () => {
+    const { books } = await chooseFile({ text: 'Date,Hours\n4-May,2' });
+    await tap('2026', 'radio');
+    await importSingleEntry();
+
+    expect(await books.list('entries')).toMatchObject([{ startedAt: at('2026-05-04T09:00') }]);
+  });
+
   test('uses the selected time zone', async () => {
     const { books } = await chooseFile({ text });
     await tap('Time zone, UTC');

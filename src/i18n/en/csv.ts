@@ -16,6 +16,7 @@ export const csv = {
       tooLarge: 'This file is over {{megabytes}} MB. Export a year at a time, and import each file.',
       tooManyRows: 'This file has over {{rows, number}} rows. Export a year at a time, and import each file.',
       empty: 'This file is empty. Export it again.',
+      notUtf8: 'This is not a CSV UTF-8 file. Open it in your spreadsheet, and save it as CSV UTF-8.',
       notATable: 'This file has no table with a date and a duration. Export your time as CSV UTF-8.',
       noRows: 'This file has column names, but no rows. Export a period that has time in it.',
       malformedRow:
@@ -49,6 +50,10 @@ export const csv = {
         currency: 'Currency',
         offset: 'UTC offset',
       },
+    },
+    year: {
+      question: 'Which year is it?',
+      cause: 'Line {{line}} has the date “{{value}}”, with no year. The rows after it follow on from it.',
     },
     dateOrder: {
       question: 'Which comes first, the day or the month?',
@@ -94,10 +99,13 @@ export const csv = {
       untimed_other: '{{n}} rows have no time of day, and are laid end to end on their dates.',
       split_one: '1 row is over 24 hours, and is split.',
       split_other: '{{n}} rows are over 24 hours, and are split.',
-      pmAssumed_one: '1 row has no AM or PM, and is read as ending in the afternoon.',
-      pmAssumed_other: '{{n}} rows have no AM or PM, and are read as ending in the afternoon.',
+      pmAssumed_one: '1 row has a time with no AM or PM, which is read as PM.',
+      pmAssumed_other: '{{n}} rows have a time with no AM or PM, which is read as PM.',
       truncated_one: '1 row has a very long name or note, which is shortened.',
       truncated_other: '{{n}} rows have a very long name or note, which is shortened.',
+      undecodable_one: '1 row has letters that cannot be read. To keep them, save the file as CSV UTF-8.',
+      undecodable_other:
+        '{{n}} rows have letters that cannot be read. To keep them, save the file as CSV UTF-8.',
     },
     allDuplicates_one: 'Nothing to add: the entry in this file is already here.',
     allDuplicates_other: 'Nothing to add: all {{n}} entries in this file are already here.',
