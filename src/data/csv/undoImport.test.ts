@@ -4,6 +4,7 @@ import { timeFiles } from '../../../test/support/timeFiles';
 import { buildTimesheet, importText } from '../../../test/support/timeImports';
 import type { Entry } from '../../domain/records/work';
 import type { Books } from '../store/books';
+import { updateEntry } from '../time/entries';
 import { readPastImports, undoImport } from './undoImport';
 
 test.each(Object.entries(timeFiles))('undoing %s restores the database', async (_, { text }) => {
@@ -27,8 +28,7 @@ describe('an import of two entries on separate clients', () => {
     [entry] = await books.list('entries', 'order by startedAt');
   });
 
-  const markEdited = () =>
-    books.write((transaction) => transaction.update('entries', entry.id, { importId: null }));
+  const markEdited = () => updateEntry(books, entry.id, { ...entry, note: 'Edited' });
   const markInvoiced = () =>
     books.write((transaction) => {
       transaction.insert('invoices', anInvoice({ id: 'invoice', projectId: entry.projectId }));
