@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Refusal } from '../domain/refusal';
 import { RescueCopy } from '../features/backup/RescueCopy';
 import { t } from '../i18n/text';
 import { EmptyState } from '../ui/notices';
-import { space } from '../ui/theme';
+import { ErrorPage } from './ErrorPage';
 
 const knownCauses = ['newerDatabase', 'missingMigration'] as const;
 
@@ -12,7 +11,7 @@ export function CannotOpen({ error, onRetry }: { error: unknown; onRetry: () => 
   const cause =
     knownCauses.find((known) => error instanceof Refusal && error.reason === known) ?? 'unreadable';
   return (
-    <ScrollView contentContainerStyle={styles.centred}>
+    <ErrorPage>
       <EmptyState
         icon="database-alert-outline"
         title={t(`backup.cannotOpen.${cause}.title`)}
@@ -20,8 +19,6 @@ export function CannotOpen({ error, onRetry }: { error: unknown; onRetry: () => 
         action={{ label: t('backup.cannotOpen.retry'), onPress: onRetry }}
       />
       {cause !== 'newerDatabase' && <RescueCopy />}
-    </ScrollView>
+    </ErrorPage>
   );
 }
-
-const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: 'center', padding: space.xl } });

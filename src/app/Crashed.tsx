@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { saveBackupCopy } from '../features/backup/saveBackupCopy';
 import { t } from '../i18n/text';
 import type { Services } from '../services/services';
 import { Button } from '../ui/Button';
 import { EmptyState, Notice } from '../ui/notices';
-import { space } from '../ui/theme';
 import { booksFor } from './booksFor';
+import { ErrorPage } from './ErrorPage';
 
 /** It leans on none of the app's providers, since any of them may be what failed. */
 export function Crashed({ services, onRestart }: { services: Services; onRestart: () => void }): ReactNode {
@@ -23,7 +22,7 @@ export function Crashed({ services, onRestart }: { services: Services; onRestart
   }
 
   return (
-    <ScrollView contentContainerStyle={styles.centred}>
+    <ErrorPage>
       <EmptyState
         icon="alert-circle-outline"
         title={t('phone.crashed.title')}
@@ -38,10 +37,6 @@ export function Crashed({ services, onRestart }: { services: Services; onRestart
       />
       {backup === 'saved' && <Notice tone="primary" text={t('phone.crashed.saved')} />}
       {backup === 'failed' && <Notice tone="error" text={t('phone.crashed.failed')} />}
-    </ScrollView>
+    </ErrorPage>
   );
 }
-
-const styles = StyleSheet.create({
-  centred: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.xl },
-});
