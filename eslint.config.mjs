@@ -5,6 +5,24 @@ import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+const hermesGlobals = [...Object.keys(globals['react-native']), 'TextEncoder', 'atob', 'btoa'];
+const message = 'Hermes does not implement this on both Android and iOS.';
+
+/** Node and Chromium have these, so no test would notice that a phone lacks them. */
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...Object.keys({ ...globals.browser, ...globals.node })
+      .filter((name) => !hermesGlobals.includes(name))
+      .map((name) => ({ name, message })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message },
+    ...['formatRange', 'formatToParts', 'toSorted'].map((property) => ({ property, message })),
+  ],
+};
+
 export default defineConfig(
   { ignores: ['android', 'ios', 'build', 'vendor', '.data', 'test-results'] },
   js.configs.recommended,
@@ -20,6 +38,7 @@ export default defineConfig(
   },
   { files: ['{src,dev,phone}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   { files: ['{src,phone}/**'], rules: { 'no-console': 'error' } },
+  { files: ['{src,phone}/**'], ignores: ['**/*.test.{ts,tsx}'], rules: hermesRules },
   {
     files: ['test/**', '**/*.test.{ts,tsx}'],
     rules: {

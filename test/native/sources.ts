@@ -16,6 +16,9 @@ export function run(program: string, args: string[], input = '') {
   }
 }
 
+/** For checks whose tool .ci/run installs only on x86-64. Jest reports them as skipped elsewhere. */
+export const describeOnX64 = process.arch === 'x64' ? describe : describe.skip;
+
 const builtFolders = ['build', 'Pods', '.gradle', '.kotlin', '.cxx', 'xcuserdata'];
 
 function filesIn(folder: string): string[] {

@@ -3,7 +3,7 @@ import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { scratchFolder } from '../support/services';
-import { KOTLIN, MANIFEST, rule, run, type Sources } from './sources';
+import { describeOnX64, KOTLIN, MANIFEST, rule, run, type Sources } from './sources';
 
 registerDynamicLanguage({ swift });
 
@@ -78,8 +78,10 @@ rule('the Podfile parses', (sources) => void run('ruby', ['-c'], sources.read('i
   ['ios/Podfile', /end\n$/],
 ]);
 
-rule(
-  'the workflow passes actionlint',
-  (sources) => void run('actionlint', copiesOf(sources, /^\.github\/workflows\//)),
-  [['.github/workflows/phones.yml', 'runs-on', 'run-on']],
-);
+describeOnX64('the workflow', () => {
+  rule(
+    'passes actionlint',
+    (sources) => void run('actionlint', copiesOf(sources, /^\.github\/workflows\//)),
+    [['.github/workflows/phones.yml', 'runs-on', 'run-on']],
+  );
+});
