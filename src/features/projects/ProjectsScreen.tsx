@@ -6,7 +6,7 @@ import { useLive } from '../../data/useLive';
 import type { Project } from '../../domain/records/project';
 import { matchesSearch } from '../../domain/search';
 import { t } from '../../i18n/text';
-import { CollapsibleButton } from '../../ui/Button';
+import { Button, CollapsibleButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip, ChipChoice } from '../../ui/choices';
 import { useDevice } from '../../ui/Device';
@@ -58,6 +58,12 @@ export function ProjectsScreen(): ReactNode {
           title={t('projects.list.none')}
           message={t(`projects.list.${state}`)}
           action={state === 'empty' ? add : addClient}
+        />
+        <Button
+          emphasis="low"
+          icon="file-import-outline"
+          label={t('projects.list.importHistory')}
+          onPress={() => navigation.navigate('Import')}
         />
         {sheet && <NewClientSheet onAdded={add.onPress} onClose={() => setSheet(null)} />}
       </Screen>

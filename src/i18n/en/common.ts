@@ -4,7 +4,6 @@ export const common = {
   ok: 'OK',
   close: 'Close',
   back: 'Back',
-  edit: 'Edit',
   delete: 'Delete',
   undo: 'Undo',
   none: 'None',

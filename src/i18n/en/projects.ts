@@ -11,6 +11,7 @@ export const projects = {
     none: 'No projects yet',
     noClients: 'Every project belongs to a client, so add a client first.',
     empty: 'Add a fixed, hourly or retainer project to time and bill.',
+    importHistory: 'Import from another tracker',
     noneMatch: 'No projects match these filters.',
   },
   budgetUsed: '{{percent}} of budget',
