@@ -29,15 +29,18 @@ function createResult<Format, Ambiguity>(
 
 /** A day above 12 determines the order. Without one, an overnight row does, such as 03/04 to 04/04. */
 export function createDateOrderDetector(): FormatDetector<DateOrder, AmbiguousDate> {
-  const requiredOrders = new Set<DateOrder>();
+  const validOrders = new Set(dateOrders);
   const overnightOrders = new Set<DateOrder>();
   let ambiguity: AmbiguousDate | undefined;
 
   function addDate(line: number, value: string, candidates: DateCandidates | null): void {
-    if (!candidates || candidates.dayFirst === candidates.monthFirst) return;
-    ambiguity ??= { line, value, candidates };
-    if (!candidates.monthFirst) requiredOrders.add('dayFirst');
-    if (!candidates.dayFirst) requiredOrders.add('monthFirst');
+    if (!candidates) return;
+    for (const order of validOrders) {
+      if (!candidates[order]) validOrders.delete(order);
+    }
+    const { dayFirst, monthFirst, yearFirst } = candidates;
+    const dependsOnOrder = dayFirst !== monthFirst || (yearFirst !== null && yearFirst !== dayFirst);
+    if (dependsOnOrder) ambiguity ??= { line, value, candidates };
   }
 
   return {
@@ -53,7 +56,7 @@ export function createDateOrderDetector(): FormatDetector<DateOrder, AmbiguousDa
         }
       }
     },
-    getResult: () => createResult(requiredOrders.size > 0 ? requiredOrders : overnightOrders, ambiguity),
+    getResult: () => createResult(validOrders.size > 1 ? overnightOrders : validOrders, ambiguity),
   };
 }
 

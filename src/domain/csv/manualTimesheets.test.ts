@@ -97,16 +97,25 @@ test('the date is taken from the next column if the "Date" column holds weekdays
   expect(await parseEntries('Date,,Hours\nMon,4 May 26,1')).toMatchObject([{ start: '2026-05-04T09:00' }]);
 });
 
-describe('a file that is not UTF-8', () => {
-  const text = 'Date,Client,Hours\r\n2026-05-04,Mühle Süd,1\r\n2026-05-05,Fern Press,1';
+test.each(['latin1', 'utf16le'] as const)('a file with accents in %s is rejected', async (encoding) => {
+  const bytes = Buffer.from('Date,Client,Hours\r\n2026-05-04,Mühle Süd,1', encoding);
+  expect(await tryParseText(bytes.toString())).toEqual({ error: 'notUtf8' });
+});
 
-  test('reports the rows with undecodable characters', async () => {
-    expect((await parseText(Buffer.from(text, 'latin1').toString())).adjustments.undecodable).toBe(1);
+describe('a hyphenated date with a two-digit year', () => {
+  const text = 'Date,Hours\n26-03-17,1';
+
+  test('is reported as ambiguous', async () => {
+    expect((await parseText(text)).ambiguities.dateOrder?.candidates).toEqual({
+      dayFirst: '2017-03-26',
+      monthFirst: null,
+      yearFirst: '2026-03-17',
+    });
   });
 
-  test('is rejected if it is UTF-16', async () => {
-    expect(await tryParseText(Buffer.from(`\uFEFF${text}`, 'utf16le').toString())).toEqual({
-      error: 'notUtf8',
-    });
+  test('is parsed in the selected order', async () => {
+    expect(await parseEntries(text, { dateOrder: 'yearFirst' })).toMatchObject([
+      { start: '2026-03-17T09:00' },
+    ]);
   });
 });

@@ -2,7 +2,7 @@ import { addDays, isPlainDate, type PlainDate } from '../time/calendar';
 import { parseTimeOfDay } from '../time/timeOfDay';
 import { normalizeText } from './columns';
 
-export const dateOrders = ['dayFirst', 'monthFirst'] as const;
+export const dateOrders = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof dateOrders)[number];
 
 /** The date under each order, or null where that order makes it invalid. Equal for unambiguous formats. */
@@ -46,8 +46,12 @@ function buildDate(year: string, month: string, day: string): PlainDate | null {
   return isPlainDate(date) && date >= '1971' && date < '2100' ? date : null;
 }
 
-function createCandidates(dayFirst: PlainDate | null, monthFirst = dayFirst): DateCandidates | null {
-  return dayFirst || monthFirst ? { dayFirst, monthFirst } : null;
+function createCandidates(
+  dayFirst: PlainDate | null,
+  monthFirst = dayFirst,
+  yearFirst = dayFirst,
+): DateCandidates | null {
+  return dayFirst || monthFirst || yearFirst ? { dayFirst, monthFirst, yearFirst } : null;
 }
 
 function parseDate(text: string): DateCandidates | null {
@@ -60,7 +64,12 @@ function parseDate(text: string): DateCandidates | null {
   if (/^\d{4}$/.test(first)) return createCandidates(buildDate(first, second, third));
   if (/\D/.test(first)) return createCandidates(buildDate(third, first, second));
   if (/\D/.test(second)) return createCandidates(buildDate(third, second, first));
-  return createCandidates(buildDate(third, second, first), buildDate(third, first, second));
+  const isShortIsoFormat = /^\d\d-\d\d-\d\d$/.test(text);
+  return createCandidates(
+    buildDate(third, second, first),
+    buildDate(third, first, second),
+    isShortIsoFormat ? buildDate(first, second, third) : null,
+  );
 }
 
 /** Returns seconds since midnight, or null if `text` is not a time of day. */

@@ -53,7 +53,7 @@ export interface ParseResult {
   entries: ParsedEntry[];
   skipped: SkippedRow[];
   /** The number of rows with each kind of adjustment. */
-  adjustments: Record<'untimed' | 'split' | 'pmAssumed' | 'truncated' | 'undecodable', number>;
+  adjustments: Record<'untimed' | 'split' | 'pmAssumed' | 'truncated', number>;
 }
 
 const incompleteResult: ParseResult = {
@@ -62,7 +62,7 @@ const incompleteResult: ParseResult = {
   ambiguities: {},
   entries: [],
   skipped: [],
-  adjustments: { untimed: 0, split: 0, pmAssumed: 0, truncated: 0, undecodable: 0 },
+  adjustments: { untimed: 0, split: 0, pmAssumed: 0, truncated: 0 },
 };
 
 function findMissingFields({ sampleValues }: CsvTable, columns: ColumnMap): RequiredField[] {
@@ -148,6 +148,7 @@ export async function parseTimeFile(
   const parsed = await parseRows(table, options, converter, scaleProgress(onProgress, 0, 0.85));
   if ('error' in parsed) return parsed;
   const { rows, skipped, ambiguities } = parsed;
+  if (rows.some(hasReplacementCharacter)) return { error: 'notUtf8' };
   // The year comes first, because the candidates of an ambiguous date depend on it.
   if (ambiguities.year && !options.year)
     return { ...incompleteResult, ambiguities: { year: ambiguities.year } };
@@ -169,7 +170,6 @@ export async function parseTimeFile(
     split: rows.filter(({ interval }) => interval.seconds > DAY_SECONDS).length,
     pmAssumed: rows.filter(({ interval }) => interval.isPmAssumed).length,
     truncated: rows.filter(({ isTruncated }) => isTruncated).length,
-    undecodable: rows.filter(hasReplacementCharacter).length,
   };
   return { isComplete: true, missingFields, ambiguities, entries, skipped, adjustments };
 }

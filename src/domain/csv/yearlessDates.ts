@@ -30,8 +30,10 @@ function createYearTracker(firstYear: number): (date: PlainDate | null) => Plain
 export function createYearAssigner(firstYear: number): (candidates: DateCandidates) => DateCandidates {
   const trackDayFirst = createYearTracker(firstYear);
   const trackMonthFirst = createYearTracker(firstYear);
-  return ({ dayFirst, monthFirst }) => ({
+  const trackYearFirst = createYearTracker(firstYear);
+  return ({ dayFirst, monthFirst, yearFirst }) => ({
     dayFirst: trackDayFirst(dayFirst),
     monthFirst: trackMonthFirst(monthFirst),
+    yearFirst: trackYearFirst(yearFirst),
   });
 }

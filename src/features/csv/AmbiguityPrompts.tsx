@@ -37,13 +37,15 @@ export function AmbiguityPrompts({ preview: { parsed, options }, onChange }: Pre
         <Prompt
           label={t('csv.import.dateOrder.question')}
           cause={t('csv.import.dateOrder.cause', { line: ambiguousDate.line, value: ambiguousDate.value })}
-          options={dateOrders.map((value) => {
-            const date = ambiguousDate.candidates[value];
-            return {
-              value,
-              label: t(`csv.import.dateOrder.${value}`) + (date ? `: ${format.date(date)}` : ''),
-            };
-          })}
+          options={dateOrders
+            .filter((order) => order !== 'yearFirst' || ambiguousDate.candidates.yearFirst)
+            .map((value) => {
+              const date = ambiguousDate.candidates[value];
+              return {
+                value,
+                label: t(`csv.import.dateOrder.${value}`) + (date ? `: ${format.date(date)}` : ''),
+              };
+            })}
           value={options.dateOrder}
           onChange={(dateOrder) => onChange({ dateOrder })}
         />

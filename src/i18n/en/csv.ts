@@ -60,6 +60,7 @@ export const csv = {
       cause: 'Line {{line}} has the date “{{value}}”, and the rest of the file does not settle the order.',
       dayFirst: 'Day first',
       monthFirst: 'Month first',
+      yearFirst: 'Year first',
     },
     durationUnit: {
       question: 'Are durations in hours, minutes or seconds?',
@@ -103,9 +104,6 @@ export const csv = {
       pmAssumed_other: '{{n}} rows have a time with no AM or PM, which is read as PM.',
       truncated_one: '1 row has a very long name or note, which is shortened.',
       truncated_other: '{{n}} rows have a very long name or note, which is shortened.',
-      undecodable_one: '1 row has letters that cannot be read. To keep them, save the file as CSV UTF-8.',
-      undecodable_other:
-        '{{n}} rows have letters that cannot be read. To keep them, save the file as CSV UTF-8.',
     },
     allDuplicates_one: 'Nothing to add: the entry in this file is already here.',
     allDuplicates_other: 'Nothing to add: all {{n}} entries in this file are already here.',
