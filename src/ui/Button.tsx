@@ -40,7 +40,7 @@ function useButtonColors({ emphasis = 'high', danger, disabled }: Props): { fill
 /** A button whose label wraps. Paper's `Button` truncates its label to one line. */
 export function Button(props: Props): ReactNode {
   const { label, icon, busy, grow, disabled, onPress } = props;
-  const { fonts } = useTheme();
+  const { colors, fonts } = useTheme();
   const { fill, color } = useButtonColors(props);
   const iconName = busy ? 'timer-sand' : icon;
   return (
@@ -49,6 +49,7 @@ export function Button(props: Props): ReactNode {
       role="button"
       aria-label={label}
       disabled={disabled}
+      rippleColor={fill === colors.primary ? colors.rippleOnPrimary : undefined}
       onPress={onPress}
       style={[styles.button, grow && styles.grow, { backgroundColor: fill }]}
     >
@@ -74,6 +75,7 @@ export function IconButton({ label, icon, emphasis = 'low', disabled, onPress }:
       role="button"
       aria-label={label}
       disabled={disabled}
+      rippleColor={emphasis === 'high' ? colors.rippleOnPrimary : undefined}
       onPress={onPress}
       style={[styles.round, { backgroundColor }]}
     >

@@ -7,7 +7,7 @@ import { DoubleTapGuard } from './DoubleTapGuard';
 import { Inline } from './layout';
 import { ModalLayer, ModalStackProvider, ScreenLayer } from './ModalLayer';
 import { ScrollContainer } from './ScrollContainer';
-import { Text } from './Text';
+import { FittedText, Text } from './Text';
 import { space } from './theme';
 import { Toast, SetToastAnchorContext } from './Toast';
 
@@ -103,7 +103,9 @@ function QuestionDialog({ title, message, cancel, answers }: OpenQuestion): Reac
           <Text kind="title" role="heading" maxFontSizeMultiplier={1.7}>
             {title}
           </Text>
-          <Text tone="quiet">{message}</Text>
+          <FittedText inset={2 * (space.lg + space.xl)} tone="quiet">
+            {message}
+          </FittedText>
           <Inline style={answers.length > 1 ? styles.stackedAnswers : styles.answers}>
             {(answers.length > 1 ? [...answers, cancel] : [cancel, ...answers]).map((answer) => (
               <Button key={answer.label} emphasis="low" {...answer} />

@@ -71,7 +71,7 @@ export function Screen({
             onPress={() => navigation.goBack()}
           />
         )}
-        <View style={styles.fill}>
+        <View style={styles.titles}>
           <Title large={kind === 'tab'}>{title}</Title>
           {subtitle && !longSubtitle ? (
             <Text kind="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
@@ -184,7 +184,8 @@ const FAB_CLEARANCE = 88;
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 64, gap: space.xs, padding: space.xs },
-  tabHeader: { paddingLeft: space.lg, paddingTop: space.md },
+  tabHeader: { paddingLeft: space.lg, paddingTop: space.sm, paddingBottom: 0 },
+  titles: { flex: 1, paddingVertical: space.xs },
   content: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: FAB_CLEARANCE },
   spaced: { gap: space.md },
   gap: { height: space.md },

@@ -18,6 +18,8 @@ interface Props {
   scrollsItself?: boolean;
   /** For `Row`s, which bring their own padding. */
   rows?: boolean;
+  /** Buttons that stay below the scrolling content, above the keyboard. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -25,9 +27,22 @@ interface Props {
  * A panel at the bottom of the screen, within reach of a thumb, open for as long as it is rendered.
  * Its content is drawn at the app's root, so navigation hooks belong in the component that renders it.
  */
-export function Sheet({ title, onClose, tall, scrollsItself = tall, rows, children }: Props): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  tall,
+  scrollsItself = tall,
+  rows,
+  footer,
+  children,
+}: Props): ReactNode {
   const backgroundColor = useTheme().colors.surface;
-  const paddingBottom = useSafeAreaInsets().bottom + space.sm;
+  const insets = useSafeAreaInsets();
+  const padding = {
+    paddingBottom: insets.bottom + space.sm,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <Portal>
       <ModalLayer>
@@ -41,7 +56,7 @@ export function Sheet({ title, onClose, tall, scrollsItself = tall, rows, childr
           <View
             role="dialog"
             aria-label={title}
-            style={[styles.sheet, tall ? styles.tall : styles.short, { backgroundColor, paddingBottom }]}
+            style={[styles.sheet, tall ? styles.tall : styles.short, padding, { backgroundColor }]}
           >
             <View style={styles.header}>
               <View style={styles.tall}>
@@ -54,6 +69,7 @@ export function Sheet({ title, onClose, tall, scrollsItself = tall, rows, childr
             ) : (
               <ScrollContainer contentContainerStyle={!rows && styles.padded}>{children}</ScrollContainer>
             )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
         </Modal>
       </ModalLayer>
@@ -68,6 +84,19 @@ const styles = StyleSheet.create({
   fullHeight: { height: '100%' },
   short: { flexShrink: 1, maxHeight: '100%' },
   sheet: { borderTopLeftRadius: space.xl, borderTopRightRadius: space.xl, overflow: 'hidden' },
-  header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
-  padded: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.sm,
+    paddingBottom: space.xs,
+    paddingLeft: space.lg,
+  },
+  padded: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm, gap: space.md },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
 });

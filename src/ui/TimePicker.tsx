@@ -41,7 +41,11 @@ export function TimePicker({ label, time, onPick, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet title={label} onClose={onClose}>
+    <Sheet
+      title={label}
+      footer={<Button grow label={t('common.ok')} onPress={() => finish(typed)} />}
+      onClose={onClose}
+    >
       <InputBox
         label={t('common.fields.time')}
         value={text}
@@ -65,7 +69,6 @@ export function TimePicker({ label, time, onPick, onClose }: Props): ReactNode {
         value={current.minute}
         onChange={(minute) => finish({ ...current, minute })}
       />
-      <Button label={t('common.ok')} onPress={() => finish(typed)} />
     </Sheet>
   );
 }

@@ -1,10 +1,11 @@
 import { createContext, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Action } from './Button';
 import { useIsModalOpen } from './ModalLayer';
 import { radius, TOUCH_TARGET } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 /** The focused screen calls this with the toast's `anchorY`. */
 export const SetToastAnchorContext = createContext<(anchorY: number) => void>(() => {});
@@ -21,6 +22,8 @@ interface Props {
 export function Toast({ text, action, anchorY, onDismiss }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const isModalOpen = useIsModalOpen();
+  // TalkBack already reads the snackbar, which Paper marks as a live region.
+  useAnnouncement(Platform.OS === 'ios' ? text : undefined);
   return (
     <Snackbar
       visible

@@ -25,7 +25,7 @@ export function Notice({ text, tone = 'warning', action }: NoticeProps): ReactNo
   const content = (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.notice, action && styles.tappable, { backgroundColor }]}
+      style={[styles.notice, action ? styles.tappable : { backgroundColor }]}
     >
       <Icon name={looks[tone].icon} tone={tone} size={18} />
       <Inline spread style={styles.words}>
@@ -41,8 +41,14 @@ export function Notice({ text, tone = 'warning', action }: NoticeProps): ReactNo
     </View>
   );
   if (!action) return content;
+  // On iOS the pressed highlight is drawn behind the content, so the content must be transparent.
   return (
-    <TouchableRipple borderless role="button" onPress={action.onPress} style={styles.rounded}>
+    <TouchableRipple
+      borderless
+      role="button"
+      onPress={action.onPress}
+      style={[styles.rounded, { backgroundColor }]}
+    >
       {content}
     </TouchableRipple>
   );

@@ -13,6 +13,7 @@ export const CARD_INSET = 4 * space.lg;
 const light = {
   primary: '#0B6B5B',
   onPrimary: '#FFFFFF',
+  rippleOnPrimary: 'rgba(255, 255, 255, 0.24)',
   primaryContainer: '#DDEFE9',
   secondaryContainer: '#CBE7DE',
   background: '#F4F6F4',
@@ -35,6 +36,7 @@ const light = {
 const dark: typeof light = {
   primary: '#7AD7C1',
   onPrimary: '#00332A',
+  rippleOnPrimary: 'rgba(0, 51, 42, 0.24)',
   primaryContainer: '#17372F',
   secondaryContainer: '#224A40',
   background: '#0E1412',

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Dialog, Portal } from 'react-native-paper';
 import type { OnProgress } from '../../domain/csv/progress';
+import { ModalLayer } from '../../ui/ModalLayer';
 import { Progress } from '../../ui/notices';
 import { useAction } from '../../ui/useAction';
 
@@ -31,11 +32,13 @@ export function useLongWork(): { start: StartWork; progress: ReactNode } {
 
   const progress = busy && shown.done < 1 && (
     <Portal>
-      <Dialog visible dismissable={false}>
-        <Dialog.Content>
-          <Progress {...shown} />
-        </Dialog.Content>
-      </Dialog>
+      <ModalLayer>
+        <Dialog visible dismissable={false}>
+          <Dialog.Content>
+            <Progress {...shown} />
+          </Dialog.Content>
+        </Dialog>
+      </ModalLayer>
     </Portal>
   );
   return { start, progress };

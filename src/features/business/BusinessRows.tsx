@@ -10,7 +10,7 @@ export function BusinessRows(): ReactNode {
   const settings = useLive(readSettings);
   return (
     <LinkRow
-      icon="storefront-outline"
+      icon="card-account-details-outline"
       title={t('business.title')}
       subtitle={settings && (settings.business.name || t('business.notSet'))}
       onPress={() => navigation.navigate('BusinessProfile')}

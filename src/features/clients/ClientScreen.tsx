@@ -130,11 +130,6 @@ export function ClientScreen({ route }: RouteProps<'Client'>): ReactNode {
           ) : null}
         </Card>
       ) : null}
-      {notes ? (
-        <Card>
-          <Text selectable>{notes}</Text>
-        </Card>
-      ) : null}
       {hasProjects ? (
         <Section title={t('common.tabs.Projects')}>
           <ShortList items={projects} first={8}>
@@ -156,6 +151,13 @@ export function ClientScreen({ route }: RouteProps<'Client'>): ReactNode {
           action={addProject}
         />
       )}
+      {notes ? (
+        <Section title={t('clients.fields.notes')}>
+          <Card>
+            <Text selectable>{notes}</Text>
+          </Card>
+        </Section>
+      ) : null}
     </Screen>
   );
 }

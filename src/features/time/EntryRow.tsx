@@ -6,6 +6,7 @@ import { trackedSeconds } from '../../domain/time/goal';
 import { t } from '../../i18n/text';
 import { useDevice } from '../../ui/Device';
 import { Dot, dotted, Row, truncateNote } from '../../ui/Row';
+import { Text } from '../../ui/Text';
 import { useAppNavigation } from '../navigation';
 
 interface Props {
@@ -38,12 +39,14 @@ export function EntryRow({ entry, day, showFullNote, trailing }: Props): ReactNo
       subtitle={dotted(
         `${format.time(startedAt)}–${format.time(endedAt)}`,
         entry.taskTitle,
-        showFullNote ? entry.note : truncateNote(entry.note),
+        !showFullNote && truncateNote(entry.note),
       )}
       value={brief(seconds)}
       caption={seconds < whole ? t('time.ofWhole', { time: brief(whole) }) : billingNote(entry)}
       trailing={trailing}
       onPress={() => navigation.navigate('EntryForm', { entryId: entry.id })}
-    />
+    >
+      {showFullNote && <Text kind="small">{entry.note}</Text>}
+    </Row>
   );
 }

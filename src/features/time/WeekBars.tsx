@@ -74,7 +74,7 @@ export function WeekBars({ week, work, goalSeconds, chosen, onChoose }: Props): 
               <Text kind="strong" align="right" style={styles.hours}>
                 {hoursAndMinutes(seconds)}
               </Text>
-              <Text kind="caption" tone="quiet" style={styles.name}>
+              <Text kind="caption" tone="quiet" style={styles.goal}>
                 {ofGoal(goal)}
               </Text>
             </Inline>
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   weekGoal: { paddingBottom: space.xs },
   day: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.lg },
   name: { minWidth: 52 },
+  goal: { minWidth: 52, marginLeft: 'auto' },
   bar: { flexGrow: 1, minWidth: 40 },
   hours: { minWidth: 44 },
 });

@@ -32,9 +32,12 @@ export function FormSheet<Values extends FieldValues>({
     onClose();
   });
   return (
-    <Sheet title={title} onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()}>
+    <Sheet
+      title={title}
+      footer={<Button grow label={t('common.save')} onPress={() => run(save)} />}
+      onClose={async () => (!isDirty || (await confirmDiscard())) && onClose()}
+    >
       {children}
-      <Button label={t('common.save')} onPress={() => run(save)} />
       {remove && (
         <Button
           emphasis="low"

@@ -1,5 +1,13 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { t } from '../../i18n/text';
 import { IconButton } from '../Button';
@@ -57,6 +65,8 @@ interface InputBoxProps extends BoxProps, TextInputProps {
   focusRef?: Ref<{ focus: () => void }>;
 }
 
+const MULTILINE_MIN_LINES = 3;
+
 /** A box to type in. Its label stays in view and wraps, which Paper's floating one does not. */
 export function InputBox({
   label,
@@ -69,6 +79,7 @@ export function InputBox({
   ...input
 }: InputBoxProps): ReactNode {
   const { colors, fonts } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const inputRef = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const focus = (): void => inputRef.current?.focus();
@@ -94,7 +105,10 @@ export function InputBox({
             ref={inputRef}
             aria-label={label}
             aria-invalid={Boolean(error)}
+            accessibilityHint={error ?? hint}
             readOnly={disabled}
+            // iOS scrolls a multiline input above the keyboard only if the input itself does not scroll.
+            scrollEnabled={input.multiline ? false : undefined}
             placeholderTextColor={colors.onSurfaceVariant}
             cursorColor={colors.primary}
             onFocus={() => setFocused(true)}
@@ -104,7 +118,10 @@ export function InputBox({
             }}
             style={[
               styles.input,
-              input.multiline && styles.multiline,
+              input.multiline && [
+                styles.multiline,
+                { minHeight: MULTILINE_MIN_LINES * fonts.bodyLarge.lineHeight * fontScale },
+              ],
               fonts.bodyLarge,
               { color: colors.onSurface },
             ]}
@@ -139,12 +156,13 @@ export function PickBox({
       <TouchableRipple
         role="button"
         aria-label={`${label}, ${text}`}
+        accessibilityHint={box.error ?? box.hint}
         disabled={box.disabled}
         onPress={() => {
           Keyboard.dismiss();
           onPress?.();
         }}
-        style={styles.inside}
+        style={[styles.inside, onClear ? styles.beforeClearButton : styles.beforeIcon]}
       >
         <View style={styles.line}>
           <View style={styles.words}>
@@ -172,10 +190,12 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
+  beforeIcon: { paddingRight: space.sm },
+  beforeClearButton: { paddingRight: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   words: { flex: 1 },
-  input: { flex: 1, minWidth: 0, minHeight: 24, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
-  multiline: { minHeight: 66, textAlignVertical: 'top' },
+  input: { flex: 1, minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  multiline: { textAlignVertical: 'top' },
   suffix: { flexShrink: 0 },
   below: { paddingHorizontal: space.md, paddingTop: space.xs },
 });

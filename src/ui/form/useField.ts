@@ -1,4 +1,5 @@
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface FieldProps<Values extends FieldValues, Value> {
   control: Control<Values>;
@@ -22,7 +23,7 @@ export interface Field<Value> {
 
 /** Joins a field to its form. `ownCheck` is the rule of the field's kind, which comes before the caller's. */
 export function useField<Values extends FieldValues, Value>(
-  { control, name, check }: FieldProps<Values, Value>,
+  { control, name, label, check }: FieldProps<Values, Value>,
   ownCheck?: (value: Value) => string | undefined,
 ): Field<Value> {
   const { field, fieldState } = useController({
@@ -30,10 +31,12 @@ export function useField<Values extends FieldValues, Value>(
     name,
     rules: { validate: (value, values) => ownCheck?.(value) ?? check?.(value, values) },
   });
+  const error = fieldState.error?.message;
+  useAnnouncement(error && `${label}: ${error}`);
   return {
     value: field.value,
     onChange: field.onChange,
-    error: fieldState.error?.message,
+    error,
     focusRef: field.ref,
   };
 }

@@ -1,10 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n/text';
-import { Inline } from '../../../ui/layout';
 import { ScreenScroll } from '../../../ui/Screen';
 import { Sheet } from '../../../ui/Sheet';
-import { space, useTheme } from '../../../ui/theme';
+import { useTheme } from '../../../ui/theme';
 import { InvoicePreview } from '../../document/InvoicePreview';
 
 type Props = ComponentProps<typeof InvoicePreview> & { footer: ReactNode; onClose: () => void };
@@ -12,18 +11,14 @@ type Props = ComponentProps<typeof InvoicePreview> & { footer: ReactNode; onClos
 export function PreviewSheet({ footer, onClose, ...preview }: Props): ReactNode {
   const backgroundColor = useTheme().colors.background;
   return (
-    <Sheet tall title={t('invoices.builder.preview')} onClose={onClose}>
+    <Sheet tall title={t('invoices.builder.preview')} footer={footer} onClose={onClose}>
       <View style={[styles.page, { backgroundColor }]}>
         <ScreenScroll>
           <InvoicePreview {...preview} />
         </ScreenScroll>
       </View>
-      <Inline style={styles.footer}>{footer}</Inline>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-  footer: { padding: space.md, paddingBottom: space.xs },
-});
+const styles = StyleSheet.create({ page: { flex: 1 } });
