@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlexStyle } from 'react-native';
 import type { RestorePreview } from '../../data/backup/preview';
 import { t } from '../../i18n/text';
 import { Button } from '../../ui/Button';
 import { useDevice } from '../../ui/Device';
 import { Headline } from '../../ui/figures';
-import { Stack } from '../../ui/layout';
+import { Stack, useEffectiveWidth } from '../../ui/layout';
 import { Notice } from '../../ui/notices';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -18,15 +18,23 @@ interface Props {
   onClose: () => void;
 }
 
+/** Below this effective width, a label takes a line of its own above its two counts. */
+const THREE_COLUMN_BREAKPOINT = 240;
+
+function useLabelStyle(): FlexStyle {
+  return useEffectiveWidth() >= THREE_COLUMN_BREAKPOINT ? styles.name : styles.fullWidth;
+}
+
 export function RestoreSheet({ preview, onConfirm, onClose }: Props): ReactNode {
   const device = useDevice();
+  const labelStyle = useLabelStyle();
   const { backup, counts, isEmptyNow, nextNumber: number, setBackFrom } = preview;
   return (
     <Sheet title={t('backup.restore.title')} onClose={onClose}>
       <Headline minor label={t('backup.restore.savedOn')} value={dateAndTime(backup.savedAt, device)} />
       <Stack gap="xs">
         <View aria-hidden style={styles.line}>
-          <View style={styles.name} />
+          <View style={labelStyle} />
           {[t('backup.restore.inBackup'), t('backup.restore.now')].map((heading) => (
             <Text key={heading} kind="label" tone="quiet" align="right" style={styles.count}>
               {heading}
@@ -58,6 +66,7 @@ export function RestoreSheet({ preview, onConfirm, onClose }: Props): ReactNode 
 }
 
 function ComparedCounts({ label, inBackup, now }: Record<'label' | 'inBackup' | 'now', string>): ReactNode {
+  const labelStyle = useLabelStyle();
   return (
     <View
       accessible
@@ -65,7 +74,7 @@ function ComparedCounts({ label, inBackup, now }: Record<'label' | 'inBackup' | 
       aria-label={t('backup.restore.compared', { label, inBackup, now })}
       style={styles.line}
     >
-      <Text style={styles.name}>{label}</Text>
+      <Text style={labelStyle}>{label}</Text>
       <Text kind="strong" align="right" style={styles.count}>
         {inBackup}
       </Text>
@@ -77,7 +86,8 @@ function ComparedCounts({ label, inBackup, now }: Record<'label' | 'inBackup' | 
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   name: { flex: 3 },
+  fullWidth: { width: '100%' },
   count: { flex: 2 },
 });

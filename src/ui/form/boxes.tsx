@@ -13,8 +13,8 @@ import { t } from '../../i18n/text';
 import { IconButton } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { Inline } from '../layout';
-import { Text } from '../Text';
-import { radius, space, useTheme } from '../theme';
+import { FittedText, Text } from '../Text';
+import { CARD_INSET, radius, space, useTheme } from '../theme';
 
 interface BoxProps {
   label: string;
@@ -169,7 +169,7 @@ export function PickBox({
             <Text kind="caption" tone={box.error ? 'error' : 'quiet'}>
               {label}
             </Text>
-            <Text>{text}</Text>
+            <FittedText inset={CARD_INSET + space.lg}>{text}</FittedText>
           </View>
           {!onClear && <Icon name={box.disabled ? 'lock-outline' : icon} size={20} />}
         </View>
