@@ -137,6 +137,6 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   names: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
   figures: { marginLeft: 'auto', alignItems: 'flex-end', maxWidth: '100%' },
-  trailing: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm, paddingRight: space.md },
   dot: { width: 10, height: 10, borderRadius: radius.round },
 });

@@ -71,7 +71,8 @@ export const longContentCases: Record<string, ScreenCase[]> = {
     { route: 'ClientForm', taps: [/^Currency,/], expectedText: /EUR/ },
   ],
   project: [
-    { route: 'Projects', expectedText: /^Signage/ },
+    { route: 'Projects', expectedText: 'Robot character' },
+    { route: 'Projects', taps: ['Client', /^Council/], expectedText: /^Signage/ },
     { route: 'Project', params: longProject, expectedText: 'Billed' },
     { route: 'Project', params: { projectId: 'social' }, expectedText: 'Billed' },
     { route: 'Project', params: longProject, taps: ['Time'], expectedText: /Surveys/ },
@@ -92,7 +93,7 @@ export const longContentCases: Record<string, ScreenCase[]> = {
     },
   ],
   invoice: [
-    { route: 'Invoices', expectedText: /Council/ },
+    { route: 'Invoices', expectedText: 'Harbor Labs' },
     { route: 'Invoice', params: { invoiceId: 'long' }, expectedText: /^Surveys/ },
     { route: 'InvoiceBuilder', params: longProject, taps: ['More options'], expectedText: 'Total' },
     {
@@ -126,7 +127,7 @@ export const longContentCases: Record<string, ScreenCase[]> = {
     { route: 'Export', taps: ['Invoices'], expectedText: /IDR/ },
     { route: 'Import', expectedText: 'Choose file' },
     { route: 'Import', csv: csvWithWarnings, taps: [/^Columns,/], expectedText: 'Hours' },
-    { route: 'Import', csv: csvWithWarnings, taps: [/^Day first/], expectedText: /^Catalogue/ },
+    { route: 'Import', csv: csvWithWarnings, taps: [/^Day first/], expectedText: 'Skipped rows' },
     {
       route: 'Import',
       csv: csvWithWarnings,

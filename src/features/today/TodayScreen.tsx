@@ -91,8 +91,8 @@ function Day(): ReactNode {
           ))}
         </Inline>
       )}
-      <Deadlines />
       <MoneyCard />
+      <Deadlines />
       {entries.length > 0 && (
         <Section title={t('today.entries')}>
           <ShortList items={entries} first={12}>

@@ -33,7 +33,6 @@ export function BillingCard({ overview }: { overview: Overview }): ReactNode {
         {total.overpaid > 0 && (
           <Figure strong tone="primary" label={t('common.figures.overpaid')} value={money(total.overpaid)} />
         )}
-        <ProjectAlerts billed={overview} />
         {unlessZero(t('projects.overview.invoiced'), figures.invoiced)}
         {unlessZero(t(`projects.overview.${work}.${project.billingModel}`), figures.unbilledWork)}
         {unlessZero(t('projects.tabs.revisions'), figures.unbilledRevisions)}
@@ -50,6 +49,7 @@ export function BillingCard({ overview }: { overview: Overview }): ReactNode {
         {takings.tax !== 0 && (
           <Figure tone="quiet" label={t('projects.overview.tax')} value={money(takings.tax)} />
         )}
+        <ProjectAlerts billed={overview} />
       </Card>
       {otherCurrencies.map((other) => (
         <Card key={other.currency}>
