@@ -1,30 +1,48 @@
-import { createContext, useContext, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_TIMEOUT_MS = 300;
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
-const SetTapsBlockedContext = createContext<(isBlocked: boolean) => void>(() => {});
+const BlockTapsContext = createContext<() => void>(() => {});
 
-/** Discards the second tap of a double tap whose first tap closed a form, sheet or dialog. */
+/** Discards the second tap of a double tap whose first tap put a different control under the finger. */
 export function DoubleTapGuard({ children }: { children: ReactNode }): ReactNode {
   const [isBlocked, setBlocked] = useState(false);
+  const blockTaps = useCallback(() => setBlocked(true), []);
   useEffect(() => {
     if (!isBlocked) return;
     const timeout = setTimeout(() => setBlocked(false), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timeout);
   }, [isBlocked]);
   return (
-    <SetTapsBlockedContext value={setBlocked}>
+    <BlockTapsContext value={blockTaps}>
       {children}
       {isBlocked && (
         <View onStartShouldSetResponder={() => true} collapsable={false} style={StyleSheet.absoluteFill} />
       )}
-    </SetTapsBlockedContext>
+    </BlockTapsContext>
   );
 }
 
-/** Blocks all taps for `DOUBLE_TAP_TIMEOUT_MS` after the calling component unmounts. */
+/** Returns a function that blocks all taps for `DOUBLE_TAP_TIMEOUT_MS`. */
+export function useBlockTaps(): () => void {
+  return useContext(BlockTapsContext);
+}
+
+export function useBlockTapsOnMount(): void {
+  const blockTaps = useBlockTaps();
+  useLayoutEffect(() => blockTaps(), [blockTaps]);
+}
+
 export function useBlockTapsOnUnmount(): void {
-  const setBlocked = useContext(SetTapsBlockedContext);
-  useLayoutEffect(() => () => setBlocked(true), [setBlocked]);
+  const blockTaps = useBlockTaps();
+  useLayoutEffect(() => () => blockTaps(), [blockTaps]);
 }

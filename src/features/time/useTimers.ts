@@ -5,6 +5,7 @@ import type { Entry } from '../../domain/records/work';
 import { hoursAndMinutes } from '../../domain/time/durations';
 import { t } from '../../i18n/text';
 import { useDevice } from '../../ui/Device';
+import { useBlockTaps } from '../../ui/DoubleTapGuard';
 import { useFeedback } from '../../ui/Feedback';
 import { useAttempt, useOfferUndo } from '../../ui/useAction';
 import { useAppNavigation } from '../navigation';
@@ -22,6 +23,7 @@ export function useTimers(): Timers {
   const { ask, notify } = useFeedback();
   const attempt = useAttempt();
   const offerUndo = useOfferUndo();
+  const blockTaps = useBlockTaps();
 
   async function settleForgotten({ id, startedAt }: Entry): Promise<void> {
     const answer = await ask({
@@ -41,12 +43,14 @@ export function useTimers(): Timers {
   return {
     start: (start) =>
       attempt(async () => {
+        blockTaps();
         if ((await startTimer(books, start, clock.now())) === 'started')
           monitoring.breadcrumb('timer_started');
         else notify(t('time.alreadyRunning'));
       }),
     stop: (timer) =>
       attempt(async () => {
+        blockTaps();
         if ((await stopTimer(books, timer.id, clock.now())) === 'stopped')
           monitoring.breadcrumb('timer_stopped');
         else await settleForgotten(timer);

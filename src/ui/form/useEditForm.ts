@@ -10,7 +10,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { t } from '../../i18n/text';
-import { useBlockTapsOnUnmount } from '../DoubleTapGuard';
+import { useBlockTapsOnMount, useBlockTapsOnUnmount } from '../DoubleTapGuard';
 import { useFeedback } from '../Feedback';
 import { useAction } from '../useAction';
 
@@ -40,6 +40,7 @@ export function useEditForm<Values extends FieldValues>(initial: Values): EditFo
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   const { run, busy, isRunning } = useAction();
+  useBlockTapsOnMount();
   useBlockTapsOnUnmount();
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
@@ -68,6 +69,7 @@ export function useSuggestion<Values extends FieldValues, Name extends FieldPath
   value: FieldPathValue<Values, Name> | undefined,
 ): void {
   useEffect(() => {
-    if (value !== undefined) setValue(name, value, { shouldValidate: true });
+    // Validating a null suggestion would report a required field before the user has typed.
+    if (value !== undefined) setValue(name, value, { shouldValidate: value !== null });
   }, [setValue, name, value]);
 }
