@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { RescueCopy } from '../features/backup/RescueCopy';
 import { saveBackupCopy } from '../features/backup/saveBackupCopy';
 import { t } from '../i18n/text';
 import type { Services } from '../services/services';
@@ -37,6 +38,7 @@ export function Crashed({ services, onRestart }: { services: Services; onRestart
       />
       {backup === 'saved' && <Notice tone="primary" text={t('phone.crashed.saved')} />}
       {backup === 'failed' && <Notice tone="error" text={t('phone.crashed.failed')} />}
+      {backup === 'failed' && <RescueCopy services={services} />}
     </ErrorPage>
   );
 }

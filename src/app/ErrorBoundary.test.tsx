@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { inspect } from 'node:util';
 import { aClient } from '../../test/support/records';
 import { renderApp, tap } from '../../test/support/renderApp';
+import { addCopy } from '../data/backup/automaticCopies';
 
 async function crashedApp() {
   const app = await renderApp({ records: { clients: [aClient()] } });
@@ -38,4 +39,13 @@ test('the books can be backed up from the crash screen, and a failure says so', 
   await tap('Back up now');
   await screen.findByText('Backup saved.');
   expect(saved).toContain('Harbor Labs');
+});
+
+test('the newest automatic copy is offered when the database cannot be backed up', async () => {
+  const { books, services } = await crashedApp();
+  await addCopy(books, services, 'daily');
+  jest.spyOn(books, 'rows').mockRejectedValue(new Error('database disk image is malformed'));
+  await tap('Back up now');
+
+  expect(await screen.findByRole('button', { name: 'Save the copy' })).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ export const countedTables = [
   'payments',
 ] as const;
 
-export function dateAndTime(instant: Instant, { format, locale }: Device): string {
+export function dateAndTime(instant: Instant, { format, locale }: Pick<Device, 'format' | 'locale'>): string {
   return t('backup.dateAndTime', {
     date: format.date(dateAt(instant, locale.zone)),
     time: format.time(instant),

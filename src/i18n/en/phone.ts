@@ -22,10 +22,10 @@ export const phone = {
   },
   crashed: {
     title: 'Something went wrong',
-    message: 'Everything you had saved is safe, and no timer was stopped.',
+    message: 'Nothing was deleted, and no timer was stopped. If it happens again, back up now.',
     back: 'Back to Today',
     backUp: 'Back up now',
     saved: 'Backup saved.',
-    failed: 'The backup could not be saved. Check that the phone has free space, then try again.',
+    failed: 'The backup could not be saved. Either the phone is full, or the books are damaged.',
   },
 } as const;
