@@ -29,6 +29,7 @@ export function RestoreSheet({ preview, onConfirm, onClose }: Props): ReactNode 
   const device = useDevice();
   const labelStyle = useLabelStyle();
   const { backup, counts, isEmptyNow, nextNumber: number, setBackFrom } = preview;
+  const runningTimerCount = backup.tables.entries.filter(({ endedAt }) => endedAt === null).length;
   return (
     <Sheet title={t('backup.restore.title')} onClose={onClose}>
       <Headline minor label={t('backup.restore.savedOn')} value={dateAndTime(backup.savedAt, device)} />
@@ -54,6 +55,9 @@ export function RestoreSheet({ preview, onConfirm, onClose }: Props): ReactNode 
         <Notice text={t('backup.restore.numberGoesBack', { before: setBackFrom.number, number })} />
       ) : (
         <Notice tone="primary" text={t('backup.restore.nextNumber', { number })} />
+      )}
+      {runningTimerCount > 0 && (
+        <Notice text={t('backup.restore.runningTimers', { count: runningTimerCount })} />
       )}
       {!isEmptyNow && (
         <Text kind="small" tone="quiet">

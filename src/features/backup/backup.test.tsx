@@ -145,3 +145,11 @@ test('books that will not open offer the newest automatic copy, and another try'
   await tap('Try again');
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
 });
+
+test('the restore preview reports a running timer in the backup', async () => {
+  const { services } = await openBackup();
+  const books = await booksWith({ ...records, entries: [anEntry({ endedAt: null })] });
+  await chooseFile(services, { text: await backupOf(books, testServices()) });
+
+  expect(await screen.findByText(/A timer was running/)).toBeOnTheScreen();
+});

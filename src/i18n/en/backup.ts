@@ -33,6 +33,9 @@ export const backup = {
     compared: '{{label}}: {{inBackup}} in the backup, {{now}} now',
     nextNumber:
       'The next invoice number will be {{number}}. If you have issued invoices since, raise it in Settings.',
+    runningTimers_one: 'A timer was running when this was saved, and will carry on. Check it on Today.',
+    runningTimers_other:
+      '{{count}} timers were running when this was saved, and will carry on. Check them on Today.',
     numberGoesBack: 'The next invoice number goes back from {{before}} to {{number}}.',
     wentBack: {
       title: 'Skip the invoice numbers you have used?',
