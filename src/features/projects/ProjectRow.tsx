@@ -17,11 +17,16 @@ export function ProjectRow({ billed, context }: { billed: BilledProject; context
   const { format } = useDevice();
   const { project } = billed;
   const [total = billed.figures, ...otherCurrencies] = billed.totals;
+  const includesSubProjects = total.billed !== billed.figures.billed || total.paid !== billed.figures.paid;
   return (
     <Row
       leading={<Dot color={project.color} />}
       title={project.name}
-      subtitle={dotted(context, t(`projects.models.${project.billingModel}`))}
+      subtitle={dotted(
+        context,
+        t(`projects.models.${project.billingModel}`),
+        includesSubProjects && t('projects.list.withSubProjects'),
+      )}
       value={format.money(total.billed, total.currency)}
       caption={t('projects.list.paid', { amount: format.money(total.paid, total.currency) })}
       onPress={() => navigation.push('Project', { projectId: project.id })}

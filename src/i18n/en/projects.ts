@@ -8,6 +8,7 @@ export const projects = {
     paid: '{{amount}} paid',
     billedAndPaid: '{{billed}} billed, {{paid}} paid',
     partOf: 'Part of {{name}}',
+    withSubProjects: 'With sub-projects',
     none: 'No projects yet',
     noClients: 'Every project belongs to a client, so add a client first.',
     empty: 'Add a fixed, hourly or retainer project to time and bill.',
@@ -25,6 +26,7 @@ export const projects = {
   },
   form: {
     new: 'New project',
+    newSubProject: 'New sub-project',
     edit: 'Edit project',
     copyOf: '{{name}} (copy)',
     movesInvoices: 'Its invoices and balance move too. Issued invoices stay addressed as they are.',
