@@ -134,6 +134,11 @@ describe('retainer', () => {
     expect((await figures()).billed).toBe(150_000);
   });
 
+  test('periods that start on or before settledThrough are not billed', async () => {
+    const { figures } = await open({ ...retainer(50_000, '2023-01-04'), settledThrough: '2026-12-31' });
+    expect((await figures()).billed).toBe(50_000);
+  });
+
   test('this period’s hours are cut at its first midnight', async () => {
     const { books } = await open(retainer(50_000, '2026-11-06'), { entries: [hours(4, '2027-01-05T22:00')] });
     const period = { startsOn: '2027-01-06', nextStartsOn: '2027-02-06', fee: 50_000 };

@@ -48,6 +48,30 @@ test('a tip bears commission and settles nothing', async () => {
   expect(await figures()).toMatchObject({ net: 18_400, tips: 3000, overpaid: 0 });
 });
 
+describe('a late payment for imported work', () => {
+  async function createLatePayment() {
+    const project = await open(
+      0,
+      { billingModel: 'hourly', settledThrough: '2026-12-31' },
+      { entries: [anEntry()] },
+    );
+    await project.pay(470_000, { kind: 'importedWork' });
+    return project;
+  }
+
+  test('is income, and does not reduce the outstanding amount', async () => {
+    const { figures } = await createLatePayment();
+
+    expect(await figures()).toMatchObject({ net: 470_000, paid: 0, outstanding: 4000 });
+  });
+
+  test('is not applied to the next invoice', async () => {
+    const { issue, invoice } = await createLatePayment();
+
+    expect((await invoice(await issue())).due).toBe(4000);
+  });
+});
+
 describe('refunds and write-offs', () => {
   test('a refunded deposit and a written-off rest leave nothing', async () => {
     const { pay, refund, figures } = await open(100_000);

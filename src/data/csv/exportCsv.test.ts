@@ -29,7 +29,7 @@ async function exportEntries(entries: Entry[], request = {}) {
   return exportText(await booksWith({ ...parentRecords, entries }), request);
 }
 
-test('the file starts with a byte-order decimalSeparator', async () => {
+test('the file starts with a byte-order mark', async () => {
   expect(await exportEntries([anEntry()])).toMatch(/^\uFEFFStart date,/);
 });
 
@@ -51,6 +51,10 @@ test('the range selects entries by their local start date', async () => {
   expect(getDataLines(await exportEntries(entries, request))).toEqual([
     expect.stringMatching(/^2027-01-01,00:30/),
   ]);
+});
+
+test('an entry that was settled elsewhere is marked so, and has no rate', async () => {
+  expect(await exportEntries([anEntry({ settled: true })])).toContain(',Yes,,USD,Settled elsewhere,');
 });
 
 test('running timers are excluded', async () => {

@@ -34,7 +34,7 @@ export async function forEachEntryPage(
   let cursor: Pick<EntryRow, 'startedAt' | 'rowId'> | undefined = { startedAt: start, rowId: 0 };
   while (cursor) {
     const rows: EntryRow[] = await reader.rows(
-      `select entries.rowid as rowId, entries.projectId, startedAt, endedAt, note, billable,
+      `select entries.rowid as rowId, entries.projectId, startedAt, endedAt, note, billable, settled,
          (select currency from projects where id = entries.projectId) as currency,
          coalesce(tasks.title, '') as task, coalesce(invoices.number, '') as invoice
        from entries left join tasks on tasks.id = taskId left join invoices on invoices.id = invoiceId
@@ -45,7 +45,8 @@ export async function forEachEntryPage(
     await onPage(
       rows.map((row) => {
         const hourlyProject = hourlyProjectsById.get(row.projectId);
-        const hourlyRate = hourlyProject ? hourlyRateAt(hourlyProject, row.startedAt) : null;
+        // The rate at which settled work was billed is not known.
+        const hourlyRate = hourlyProject && !row.settled ? hourlyRateAt(hourlyProject, row.startedAt) : null;
         return Object.assign(row, { names: getNames(row.projectId), hourlyRate });
       }),
     );

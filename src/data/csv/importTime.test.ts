@@ -6,6 +6,7 @@ import { buildTimesheet, importText } from '../../../test/support/timeImports';
 import { addDays } from '../../domain/time/calendar';
 import { readBilledProjects } from '../billing/billedProjects';
 import type { Books } from '../store/books';
+import { readSettledDates } from './settledDates';
 import { undoImport } from './undoImport';
 
 const readFigures = async (books: Books) => (await readBilledProjects(books, '2027-01-07'))[0].figures;
@@ -197,6 +198,29 @@ describe.each([
     });
   },
 );
+
+test('a second import does not reclassify a deposit that was received after the first', async () => {
+  const project = aProject({ settledThrough: '2026-10-31' });
+  const books = await booksWith({
+    clients: [aClient()],
+    projects: [project],
+    payments: [createPayment('2026-11-02')],
+  });
+  await importText(books, history, { settledThrough: '2026-11-30' });
+
+  expect(await readFigures(books)).toMatchObject({ paid: 4000 });
+});
+
+test('readSettledDates reports the payments that a first import would reclassify', async () => {
+  const books = await booksWith({
+    clients: [aClient()],
+    projects: [aProject()],
+    payments: [createPayment('2026-11-02')],
+  });
+  const query = { projectIds: ['project'], requestedDate: '2026-11-30', today: '2027-01-07', zone: 'UTC' };
+
+  expect(await readSettledDates(books, query)).toMatchObject([{ reclassifiedAmount: 4000 }]);
+});
 
 const rejectWrite = () => Promise.reject(new Error('Disk full'));
 

@@ -1,4 +1,6 @@
-import { limitSettledDate } from '../../domain/csv/settledDate';
+import { findLatestDate, limitSettledDate } from '../../domain/csv/settledDate';
+import type { Minor } from '../../domain/money/exact';
+import { owedOn } from '../../domain/payments/ledger';
 import type { Project } from '../../domain/records/project';
 import { dateAt, type PlainDate } from '../../domain/time/calendar';
 import { readBilledProjects } from '../billing/billedProjects';
@@ -12,11 +14,19 @@ export interface SettledDateQuery {
   zone: string;
 }
 
+interface SettledDate {
+  project: Project;
+  through: PlainDate | null;
+  isLimited: boolean;
+  /** The recorded payments that would no longer count as paid, in the project's currency. */
+  reclassifiedAmount: Minor;
+}
+
 /** Applies `limitSettledDate` to each existing project in `projectIds`. */
 export async function readSettledDates(
   reader: Reader,
   { projectIds, requestedDate, today, zone }: SettledDateQuery,
-): Promise<{ project: Project; through: PlainDate | null; isLimited: boolean }[]> {
+): Promise<SettledDate[]> {
   if (!requestedDate || projectIds.length === 0) return [];
   const idSet = new Set(projectIds);
   const billedProjects = (await readBilledProjects(reader, today)).filter(({ project }) =>
@@ -33,7 +43,9 @@ export async function readSettledDates(
       );
       const firstUnsettledDate = firstUnsettled ? dateAt(firstUnsettled.startedAt, zone) : null;
       const through = limitSettledDate(requestedDate, { project, ledger, firstUnsettledDate });
-      return { project, through, isLimited: through !== requestedDate };
+      const settledThrough = findLatestDate([through, project.settledThrough]);
+      const reclassifiedAmount = owedOn({ ...ledger, settledThrough }) - owedOn(ledger);
+      return { project, through, isLimited: through !== requestedDate, reclassifiedAmount };
     }),
   );
 }

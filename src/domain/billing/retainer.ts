@@ -44,7 +44,8 @@ export function billablePeriods(project: Project, today: PlainDate): RetainerPer
   const periods: RetainerPeriod[] = [];
   for (let startsOn = project.startDate; startsOn <= until;) {
     const nextStartsOn = nextPeriodStart(project, startsOn);
-    if (isActiveOn(project, startsOn))
+    const isSettledElsewhere = startsOn <= (project.settledThrough ?? '');
+    if (isActiveOn(project, startsOn) && !isSettledElsewhere)
       periods.push({ startsOn, nextStartsOn, fee: monthlyFeeOn(project, startsOn) });
     startsOn = nextStartsOn;
   }

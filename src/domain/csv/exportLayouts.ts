@@ -23,6 +23,7 @@ export interface ExportedEntry {
   task: string;
   note: string;
   billable: 0 | 1;
+  settled: 0 | 1;
   hourlyRate: Minor | null;
   currency: string;
   invoice: string;
@@ -53,7 +54,7 @@ export function createTimeLayout(zone: string): Layout<ExportedEntry> {
     Billable: ({ billable }) => (billable ? 'Yes' : 'No'),
     'Hourly rate': ({ hourlyRate, currency }) => createMoneyCell(hourlyRate, currency),
     Currency: ({ currency }) => currency,
-    Invoice: ({ invoice }) => invoice,
+    Invoice: ({ invoice, settled }) => (settled ? 'Settled elsewhere' : invoice),
     'UTC offset'({ startedAt }) {
       const offset = getOffset(startedAt) / 1000;
       return `UTC${offset < 0 ? '-' : '+'}${hoursAndMinutes(Math.abs(offset)).padStart(5, '0')}`;

@@ -21,7 +21,8 @@ export function limitSettledDate(
 ): PlainDate | null {
   // A fixed price also covers the imported hours, so payments of any date count towards it.
   if (project.billingModel === 'fixed') return null;
-  const owed = Math.max(0, owedOn(ledger));
+  // Before the first import, an overpayment is assumed to be for the imported work. After it, it is an advance.
+  const owed = project.settledThrough ? owedOn(ledger) : Math.max(0, owedOn(ledger));
   const firstRequiredPaymentDate = [...new Set(ledger.payments.map(({ receivedOn }) => receivedOn))]
     .filter((date) => !isSettled(date, project.settledThrough) && date <= requestedDate)
     .sort()

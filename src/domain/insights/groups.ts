@@ -101,7 +101,9 @@ export function projectShares(
     const paid = paymentsOf.get(id) ?? [];
     const rateMissing = lackingRates.has(id);
     if (seconds === 0 && paid.length === 0 && !rateMissing) return [];
-    const rated = settledThrough ? paid.filter(({ payment }) => payment.receivedOn > settledThrough) : paid;
+    const rated = paid.filter(
+      ({ payment }) => payment.kind !== 'importedWork' && payment.receivedOn > (settledThrough ?? ''),
+    );
     return {
       project,
       net: sumOf(paid, ({ net }) => net),

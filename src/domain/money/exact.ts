@@ -1,3 +1,5 @@
+import { memoize } from '../memoize';
+
 /** A whole number of a currency's minor units. */
 export type Minor = number;
 
@@ -14,9 +16,12 @@ export interface Fraction {
   denominator: bigint;
 }
 
-export function fractionOf(decimal: Decimal): Fraction {
-  const [whole, decimals = ''] = decimal.split('.');
-  return { numerator: BigInt(whole + decimals), denominator: BigInt('1' + '0'.repeat(decimals.length)) };
+const getPowerOfTen = memoize((exponent: number) => BigInt('1' + '0'.repeat(exponent)));
+
+export function parseFraction(decimal: Decimal): Fraction {
+  const pointIndex = decimal.indexOf('.');
+  const decimalCount = pointIndex < 0 ? 0 : decimal.length - pointIndex - 1;
+  return { numerator: BigInt(decimal.replace('.', '')), denominator: getPowerOfTen(decimalCount) };
 }
 
 /** value × numerator ÷ denominator, rounded half away from zero. All rounding of money happens here. */
@@ -28,12 +33,12 @@ export function scale(value: number, numerator: number | bigint, denominator: nu
 }
 
 export function times(amount: Minor, factor: Decimal): Minor {
-  const { numerator, denominator } = fractionOf(factor);
+  const { numerator, denominator } = parseFraction(factor);
   return scale(amount, numerator, denominator);
 }
 
 export function percentOf(amount: Minor, percent: Decimal): Minor {
-  const { numerator, denominator } = fractionOf(percent);
+  const { numerator, denominator } = parseFraction(percent);
   return scale(amount, numerator, denominator * 100n);
 }
 

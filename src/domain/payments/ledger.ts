@@ -46,6 +46,7 @@ type Purpose = 'work' | 'tip' | 'history' | 'writeOff';
 export function purposeOf(ledger: Ledger, payment: Payment): Purpose {
   const source = (payment.refundOf && ledger.payments.find(({ id }) => id === payment.refundOf)) || payment;
   if (source.kind === 'tip' || source.kind === 'writeOff') return source.kind;
+  if (source.kind === 'importedWork') return 'history';
   return source.receivedOn <= (ledger.settledThrough ?? '') && getAllocatedAmount(ledger, source) === 0
     ? 'history'
     : 'work';

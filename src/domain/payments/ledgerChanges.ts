@@ -1,6 +1,6 @@
 import { sumOf } from '../collections';
 import type { Minor } from '../money/exact';
-import { isReceipt, type Payment } from '../records/payment';
+import { canPayInvoice, isReceipt, type Payment } from '../records/payment';
 import { Refusal } from '../refusal';
 import { withDerivedParts } from './derivedParts';
 import {
@@ -34,7 +34,7 @@ export function invoicePaidBy({ shares }: Ledger, paymentId: string): string | n
 function sharesAfterSaving(ledger: Ledger, payment: Payment, invoiceId: string | null): readonly Share[] {
   const others = { ...ledger, shares: ledger.shares.filter(({ paymentId }) => paymentId !== payment.id) };
   const chosen = ledger.invoices.find(({ id }) => id === invoiceId);
-  if (!chosen || payment.kind === 'tip' || payment.kind === 'refund') return others.shares;
+  if (!chosen || !canPayInvoice(payment.kind)) return others.shares;
   const earlier = ledger.payments.find(({ id }) => id === payment.id);
   if (earlier?.settles === payment.settles && invoicePaidBy(ledger, payment.id) === invoiceId)
     return ledger.shares;

@@ -1,4 +1,4 @@
-import { fractionOf } from '../money/exact';
+import { parseFraction } from '../money/exact';
 import type { Income } from '../money/income';
 import type { Payment } from '../records/payment';
 import { convert, type Rate } from './rate';
@@ -14,7 +14,7 @@ export interface ConvertedIncome extends Income {
 /** The rate that the user really got, if it is to this currency, and otherwise the table's. */
 export function rateFor(payment: RatedPayment, to: string, rates: RateTable): Rate | null {
   return payment.rateToReporting !== null && payment.rateCurrency === to
-    ? { ...fractionOf(payment.rateToReporting), date: payment.receivedOn }
+    ? { ...parseFraction(payment.rateToReporting), date: payment.receivedOn }
     : rates.between(payment.currency, to)(payment.receivedOn);
 }
 

@@ -1,4 +1,4 @@
-import { fractionOf, type Decimal } from '../money/exact';
+import { parseFraction, type Decimal } from '../money/exact';
 import type { PlainDate } from '../time/calendar';
 import type { Rate } from './rate';
 
@@ -18,7 +18,7 @@ export function rateHistory(dates: readonly PlainDate[], rates: readonly Decimal
     if (at < 0) return null;
     let rate = parsed.get(at);
     if (!rate) {
-      const { numerator, denominator } = fractionOf(rates[at] as Decimal);
+      const { numerator, denominator } = parseFraction(rates[at] as Decimal);
       rate = { numerator, denominator, date: dates[at] as PlainDate };
       parsed.set(at, rate);
     }

@@ -1,7 +1,16 @@
 import * as v from 'valibot';
 import { amount, currency, date, id, idIn, instant, positive, positiveDecimal, text } from './fields';
 
-export const paymentKinds = ['deposit', 'partial', 'final', 'tip', 'refund', 'writeOff'] as const;
+/** `importedWork` is a late payment for imported work that was settled elsewhere. */
+export const paymentKinds = [
+  'deposit',
+  'partial',
+  'final',
+  'tip',
+  'importedWork',
+  'refund',
+  'writeOff',
+] as const;
 
 /** Every figure is unsigned, a refund's too: the kind gives the direction. */
 export const payment = v.object({
@@ -41,4 +50,8 @@ export type Allocation = v.InferOutput<typeof allocation>;
 /** Money that came in. */
 export function isReceipt(kind: Payment['kind']): boolean {
   return kind !== 'refund' && kind !== 'writeOff';
+}
+
+export function canPayInvoice(kind: Payment['kind']): boolean {
+  return kind !== 'tip' && kind !== 'importedWork' && kind !== 'refund';
 }

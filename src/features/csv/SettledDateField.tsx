@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function SettledDateField({ plan, value, onChange }: Props): ReactNode {
-  const { today, locale } = useDevice();
+  const { today, locale, format } = useDevice();
   const { control } = useForm({ values: { settledThrough: value } });
   const projectIds = plan.projects.flatMap(({ existingProject }) => existingProject?.id ?? []);
   const settledDates = useLive(readSettledDates, {
@@ -37,6 +37,17 @@ export function SettledDateField({ plan, value, onChange }: Props): ReactNode {
         hint={value ? t('csv.import.settled.hint') : t('csv.import.settled.noneHint')}
         onEdit={onChange}
       />
+      {settledDates
+        ?.filter(({ reclassifiedAmount }) => reclassifiedAmount > 0)
+        .map(({ project, reclassifiedAmount }) => (
+          <Notice
+            key={project.id}
+            text={t('csv.import.settled.reclassified', {
+              amount: format.money(reclassifiedAmount, project.currency),
+              project: project.name,
+            })}
+          />
+        ))}
       {limitedNames.length > 0 && (
         <Notice
           tone="primary"

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { deleteManualRate, saveManualRate } from '../../data/rates/manualRates';
 import { newId } from '../../data/store/transaction';
 import { useBooks } from '../../data/useLive';
-import { fractionOf, type Decimal } from '../../domain/money/exact';
+import { parseFraction, type Decimal } from '../../domain/money/exact';
 import { toDecimal } from '../../domain/rates/rate';
 import type { ManualRate } from '../../domain/records/exchangeRate';
 import type { Format } from '../../i18n/format';
@@ -25,7 +25,7 @@ type Values = Omit<ManualRate, 'id' | 'rate'> & { rate: Decimal | null };
 /** Shows a rate both ways, so that one typed the wrong way round stands out. */
 function rateHint({ base, quote, rate }: Omit<Values, 'date'>, format: Format): string {
   if (!rate) return t('insights.rates.rateHint', { base, quote });
-  const { numerator, denominator } = fractionOf(rate);
+  const { numerator, denominator } = parseFraction(rate);
   const back = toDecimal({ numerator: denominator, denominator: numerator }, 5);
   return dotted(
     rateEquation({ base, quote, rate }, format),

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { readGroupPayments, type GroupPayment } from '../../data/insights/groupPayments';
 import { useLive } from '../../data/useLive';
 import { sumOf } from '../../domain/collections';
-import { fractionOf } from '../../domain/money/exact';
+import { parseFraction } from '../../domain/money/exact';
 import { toDecimal } from '../../domain/rates/rate';
 import { t } from '../../i18n/text';
 import { Card, CardSlice } from '../../ui/Card';
@@ -79,7 +79,7 @@ function PaymentRow(row: GroupPayment): ReactNode {
   const conversion = dotted(
     rate &&
       rateEquation(
-        { base: currency, quote: reportingCurrency, rate: toDecimal(fractionOf(rate), 6) },
+        { base: currency, quote: reportingCurrency, rate: toDecimal(parseFraction(rate), 6) },
         format,
       ),
     rateDate && t('insights.rateOf', { date: format.date(rateDate) }),

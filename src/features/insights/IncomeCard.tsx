@@ -38,13 +38,19 @@ export function IncomeCard({ insights }: { insights: Insights }): ReactNode {
   );
 }
 
+/** A larger change is shown as an amount. */
+const MAX_CHANGE_PERCENT = 1000;
+
 /** Says nothing when either period lacks a rate, or when the earlier one had no income to compare with. */
 function Change({ insights: { income, compared, currency } }: { insights: Insights }): ReactNode {
   const { format } = useDevice();
   if (!compared.net || income.leftOut.length > 0) return null;
   const difference = income.total.net - compared.net;
   const percent = percentChange(compared.net, income.total.net);
-  const size = percent ? format.percent(Math.abs(percent)) : format.money(Math.abs(difference), currency);
+  const size =
+    percent && Math.abs(percent) < MAX_CHANGE_PERCENT
+      ? format.percent(Math.abs(percent))
+      : format.money(Math.abs(difference), currency);
   const direction = difference === 0 ? 'level' : difference > 0 ? 'up' : 'down';
   return (
     <Text kind="label" tone={direction === 'up' ? 'primary' : 'quiet'}>

@@ -7,7 +7,7 @@ import type { Reader } from '../../data/store/reader';
 import { useBooks, useFirst } from '../../data/useLive';
 import { getAmountDue } from '../../domain/payments/ledger';
 import { withoutPayment } from '../../domain/payments/ledgerChanges';
-import { isReceipt, paymentKinds, type Payment } from '../../domain/records/payment';
+import { canPayInvoice, isReceipt, paymentKinds, type Payment } from '../../domain/records/payment';
 import type { PlainDate } from '../../domain/time/calendar';
 import { t } from '../../i18n/text';
 import { Button } from '../../ui/Button';
@@ -53,12 +53,14 @@ export function PaymentFormScreen({ route: { params } }: RouteProps<'PaymentForm
   return context && <PaymentForm context={context} params={params} />;
 }
 
-/** Saved money that came in stays money that came in, and a refund needs something to refund. */
-function kindsFor({ stored, ledger }: PaymentContext): Payment['kind'][] {
-  if (stored) return isReceipt(stored.kind) ? paymentKinds.filter(isReceipt) : [stored.kind];
-  return paymentKinds.filter(
-    (kind) => kind !== 'refund' || ledger.payments.some((payment) => isReceipt(payment.kind)),
-  );
+/** A stored receipt stays a receipt, a refund needs a receipt, and `importedWork` needs an import. */
+function getSelectableKinds({ stored, ledger }: PaymentContext): Payment['kind'][] {
+  if (stored && !isReceipt(stored.kind)) return [stored.kind];
+  return paymentKinds.filter((kind) => {
+    if (kind === 'importedWork') return ledger.settledThrough !== null || stored?.kind === kind;
+    if (stored) return isReceipt(kind);
+    return kind !== 'refund' || ledger.payments.some((payment) => isReceipt(payment.kind));
+  });
 }
 
 function PaymentForm({
@@ -111,15 +113,15 @@ function PaymentForm({
         name="kind"
         onEdit={() => setKindChosen(true)}
         label={t('payments.form.kind')}
-        options={kindsFor(context).map((value) => ({ value, label: t(`payments.kinds.${value}`) }))}
+        options={getSelectableKinds(context).map((value) => ({ value, label: t(`payments.kinds.${value}`) }))}
         hint={
-          kind === 'tip' || kind === 'refund' || kind === 'writeOff'
+          kind === 'tip' || kind === 'importedWork' || kind === 'refund' || kind === 'writeOff'
             ? t(`payments.form.kindHints.${kind}`)
             : undefined
         }
       />
       <Amounts form={form} {...context} />
-      {kind !== 'tip' && kind !== 'refund' && <InvoiceField form={form} {...context} />}
+      {canPayInvoice(kind) && <InvoiceField form={form} {...context} />}
       <DateField
         control={control}
         name="receivedOn"

@@ -3,6 +3,7 @@ import { readConversion } from '../../data/rates/conversion';
 import { useLive } from '../../data/useLive';
 import { scale } from '../../domain/money/exact';
 import { usualPartsOf } from '../../domain/payments/paymentDetails';
+import { canPayInvoice } from '../../domain/records/payment';
 import { t } from '../../i18n/text';
 import { useDevice } from '../../ui/Device';
 import { AmountField } from '../../ui/form/numberFields';
@@ -23,7 +24,7 @@ export function ReceiptFields({ form, ...context }: PaymentFieldsProps): ReactNo
   const isForeignCurrency = currency !== project.currency;
 
   // Until the user types an amount, it is the amount due, converted to the chosen currency.
-  const expectedAmount = stored || values.kind === 'tip' ? 0 : getExpectedAmount(ledger, invoiceId);
+  const expectedAmount = stored || !canPayInvoice(values.kind) ? 0 : getExpectedAmount(ledger, invoiceId);
   const [isAmountEdited, setAmountEdited] = useState(Boolean(stored) || form.getFieldState('amount').isDirty);
   const conversion = useLive(
     readConversion,

@@ -3,6 +3,7 @@ import { readConversion } from '../../data/rates/conversion';
 import { loadReferenceRates } from '../../data/rates/loadReferenceRates';
 import { useBooks, useLive } from '../../data/useLive';
 import { percentOf, type Minor } from '../../domain/money/exact';
+import { canPayInvoice } from '../../domain/records/payment';
 import { t } from '../../i18n/text';
 import { useDevice } from '../../ui/Device';
 import { AmountField } from '../../ui/form/numberFields';
@@ -62,7 +63,7 @@ export function SettlesField({
       <AmountField
         control={form.control}
         name="settles"
-        label={kind === 'tip' ? t('payments.form.tipValue') : t('payments.form.settles')}
+        label={canPayInvoice(kind) ? t('payments.form.settles') : t('payments.form.convertedValue')}
         currency={project.currency}
         aboveZero
         hint={getHint()}

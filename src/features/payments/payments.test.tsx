@@ -123,3 +123,11 @@ test('a deposit is refunded and the rest written off', async () => {
   await tap('Save');
   await expectFigures({ Billed: '$0.00', Paid: '$0.00', Net: '$0.00', Outstanding: '$0.00' });
 });
+
+test('the form opens without an error when nothing is owed', async () => {
+  await open(aPayment({ amount: 60_000 }));
+  await tap('Add payment');
+  await type('Note', 'Advance');
+
+  expect(screen.queryByText('Fill this in to save.')).toBeNull();
+});

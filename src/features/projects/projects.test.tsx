@@ -157,3 +157,15 @@ test('only a near deadline shows on Today', async () => {
     'Deadline in 2 days',
   ]);
 });
+
+test('the first rate above zero applies to earlier unbilled time by default', async () => {
+  await open({
+    projects: [aProject({ hourlyRates: [{ from: 0, rate: 0 }] })],
+    entries: [anEntry({ startedAt: at('2026-12-01T09:00') })],
+  });
+  await fromMenu('Edit project');
+  await type('Hourly rate', '185');
+  await tap('Save');
+
+  await expectFigures({ Billed: '$185.00' });
+});

@@ -92,6 +92,8 @@ export const csv = {
       label: 'Settled elsewhere up to',
       hint: 'Work up to this day counts as hours, but is never billed. Later work is ready to invoice.',
       noneHint: 'All billable time in the file will count as owed to you.',
+      reclassified:
+        '{{amount}} paid on {{project}} will count as payment for the imported work. If it was an advance, pick a day before it.',
       limited: 'Payments still pay for the work that you already have on {{projects}}.',
     },
     figures: { entries: 'Entries', dates: 'Dates', duplicates: 'Already here, left out' },

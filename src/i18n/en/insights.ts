@@ -55,7 +55,8 @@ export const insights = {
   hours: 'Hours',
   netPerHour: 'Net per hour',
   perHour: '{{amount}}/h',
-  perHourNote: 'Net per hour is what you received in this period, divided by all its hours, billable or not.',
+  perHourNote:
+    'Net per hour is what you received in this period, divided by its hours, billable or not. Work settled elsewhere is left out.',
   payments_one: '{{count}} payment',
   payments_other: '{{count}} payments',
   paid: '{{amount}} paid',

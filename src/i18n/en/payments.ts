@@ -8,6 +8,7 @@ export const payments = {
     partial: 'Partial',
     final: 'Final',
     tip: 'Tip',
+    importedWork: 'For imported work',
     refund: 'Refund',
     writeOff: 'Write-off',
   },
@@ -19,6 +20,8 @@ export const payments = {
     kind: 'Type',
     kindHints: {
       tip: 'A tip is income, and settles nothing.',
+      importedWork:
+        'A late payment for work that you billed elsewhere. It is income, and settles nothing here.',
       refund: 'A refund first returns any overpayment. Beyond that it lowers billed too.',
       writeOff: 'A write-off closes what will never be paid. It is not income.',
     },
@@ -31,7 +34,7 @@ export const payments = {
     useUsual: 'Use {{percent}}',
     unusual: 'Its commission differs from the project’s.',
     settles: 'Settles',
-    tipValue: 'Worth',
+    convertedValue: 'Worth',
     futureDate: 'This day has not come yet, but the payment counts as paid at once.',
     settlesAtRate: 'At the rate of {{date}}. Correct it to what you agreed.',
     settlesUnknown: 'Rate missing. It settles nothing until you fill this in.',

@@ -13,7 +13,7 @@ import { BillingFields } from './BillingFields';
 import { ClientField } from './ClientField';
 import { FurtherFields } from './FurtherFields';
 import { PlatformFields } from './PlatformFields';
-import { projectFrom, valuesOf, type ProjectValues } from './projectValues';
+import { projectFrom, getInitialValues, type ProjectValues } from './projectValues';
 
 export function ProjectFormScreen({ route }: RouteProps<'ProjectForm'>): ReactNode {
   const start = useFirst(readProjectStart, route.params, useDevice().today);
@@ -26,8 +26,9 @@ function ProjectForm({ start, copyOf }: { start: ProjectStart; copyOf?: string }
   const { today, locale, services } = useDevice();
   const saveProject = useSaveProject();
   const isNew = start.project.id === '';
+  const newTitle = start.project.parentId ? t('projects.form.newSubProject') : t('projects.form.new');
   const name = copyOf ? t('projects.form.copyOf', { name: start.project.name }) : start.project.name;
-  const form = useEditForm({ ...valuesOf(start.project, today), name });
+  const form = useEditForm({ ...getInitialValues(start.project, today), name });
 
   async function save(values: ProjectValues): Promise<void> {
     const project = projectFrom(start, values, today, locale.zone);
@@ -38,7 +39,7 @@ function ProjectForm({ start, copyOf }: { start: ProjectStart; copyOf?: string }
   }
 
   return (
-    <FormScreen title={isNew ? t('projects.form.new') : t('projects.form.edit')} form={form} onSave={save}>
+    <FormScreen title={isNew ? newTitle : t('projects.form.edit')} form={form} onSave={save}>
       <TextField
         control={form.control}
         name="name"

@@ -13,13 +13,16 @@ export interface ProjectValues extends Omit<Project, 'commissionPct'> {
   statusOn: PlainDate;
 }
 
-export function valuesOf(project: Project, today: PlainDate): ProjectValues {
+export function getInitialValues(project: Project, today: PlainDate): ProjectValues {
   const commissionPct = Number(project.commissionPct) > 0 ? project.commissionPct : null;
+  // An import without rates leaves a rate of 0, and the first real rate must cover the earlier time.
+  const hasOnlyZeroRates =
+    project.billingModel === 'hourly' && project.hourlyRates.every(({ rate }) => rate === 0);
   return {
     ...project,
     commissionPct,
     charge: chargeOf(project),
-    chargeFrom: 'today',
+    chargeFrom: hasOnlyZeroRates ? 'always' : 'today',
     chargeDate: today,
     statusOn: today,
   };
