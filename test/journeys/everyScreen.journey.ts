@@ -11,11 +11,10 @@ const SAFE_AREA_INSETS = { top: 24, bottom: 48 };
 const BACKGROUND_COLORS = { light: 'rgb(244, 246, 244)', dark: 'rgb(14, 20, 18)' };
 
 test.use({ viewport: { width: 320, height: 640 } });
+// A test checks up to a dozen screens.
+test.describe.configure({ timeout: 600_000 });
 
-test.beforeEach(async ({ page }) => {
-  await enableFontScaling(page);
-  await setSafeAreaInsets(page, SAFE_AREA_INSETS);
-});
+test.beforeEach(({ page }) => enableFontScaling(page));
 
 async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
   await page.emulateMedia({ colorScheme });
@@ -40,12 +39,14 @@ async function expectNoViolations(page: Page) {
 
 test('screens have no violations with an empty database', async ({ app, page }) => {
   await app.open();
+  await setSafeAreaInsets(page, SAFE_AREA_INSETS);
   await forEachScreen(app, emptyDatabaseCases, () => expectNoViolations(page));
 });
 
 for (const [groupName, screenCases] of Object.entries(longContentCases)) {
   test(`${groupName} screens have no violations with long names and large amounts`, async ({ app, page }) => {
     await app.open({ prepare: seedLongContent });
+    await setSafeAreaInsets(page, SAFE_AREA_INSETS);
     await forEachScreen(app, screenCases, () => expectNoViolations(page));
   });
 }
