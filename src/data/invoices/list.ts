@@ -88,8 +88,6 @@ export async function readLatestDraftId(reader: Reader, projectId: string): Prom
 export interface OpenInvoice {
   invoice: Invoice;
   listed: ListedInvoice;
-  /** Null once its project is deleted. */
-  ledger: Ledger | null;
 }
 
 export async function readInvoice(
@@ -101,10 +99,18 @@ export async function readInvoice(
     reader.find('invoices', invoiceId),
     readListed(reader, today, 'invoices.id = ?', [invoiceId]),
   ]);
-  if (!invoice || !listed) return null;
-  return {
-    invoice,
-    listed,
-    ledger: invoice.projectId ? await readLedger(reader, invoice.projectId, today) : null,
-  };
+  return invoice && listed ? { invoice, listed } : null;
+}
+
+/** The ledger of the invoice's project, or null once the invoice or its project is deleted. */
+export async function readInvoiceLedger(
+  reader: Reader,
+  invoiceId: string,
+  today: PlainDate,
+): Promise<Ledger | null> {
+  const [invoice] = await reader.rows<Pick<Invoice, 'projectId'>>(
+    'select projectId from invoices where id = ?',
+    [invoiceId],
+  );
+  return invoice?.projectId ? readLedger(reader, invoice.projectId, today) : null;
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { BilledProject } from '../../data/billing/billedProjects';
-import { readClients } from '../../data/clients';
-import { readProjectList } from '../../data/projects/projectList';
+import { readClientsAndProjects } from '../../data/projects/projectList';
 import { useLive } from '../../data/useLive';
 import { groupBy } from '../../domain/collections';
 import { totalsByCurrency } from '../../domain/money/totals';
@@ -18,11 +17,8 @@ import { useAppNavigation } from '../navigation';
 
 export function ClientsScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const clients = useLive(readClients);
-  const projects = groupBy(
-    useLive(readProjectList, useDevice().today) ?? [],
-    ({ project }) => project.clientId,
-  );
+  const [clients, projectList = []] = useLive(readClientsAndProjects, useDevice().today) ?? [];
+  const projects = groupBy(projectList, ({ project }) => project.clientId);
   const search = useSearch();
   const add = {
     label: t('clients.add'),

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { applyReceived } from '../../data/billing/payments';
-import { readInvoice, type OpenInvoice } from '../../data/invoices/list';
+import { readInvoice, readInvoiceLedger, type OpenInvoice } from '../../data/invoices/list';
 import { useBooks, useLive } from '../../data/useLive';
 import { unallocatedIn } from '../../domain/payments/ledger';
 import { t } from '../../i18n/text';
@@ -26,11 +26,13 @@ export function InvoiceScreen({ route: { params } }: RouteProps<'Invoice'>): Rea
 }
 
 function OpenInvoiceScreen({ open, shareAtOnce }: { open: OpenInvoice; shareAtOnce?: boolean }): ReactNode {
-  const { invoice, listed, ledger } = open;
+  const { invoice, listed } = open;
   const { id: invoiceId, projectId } = invoice;
   const books = useBooks();
   const navigation = useAppNavigation();
   const device = useDevice();
+  // A separate read, so that the invoice does not wait for the project's whole payment history.
+  const ledger = useLive(readInvoiceLedger, invoiceId, device.today);
   const { run, busy } = useAction();
   const actions = useInvoiceActions(open);
   const share = (): Promise<void> =>

@@ -16,12 +16,18 @@ function firstAndRest(names: readonly string[]): string {
   return rest.length > 0 ? t('invoices.card.andMore', { name, count: rest.length }) : name;
 }
 
+/** Queries run one at a time, so this read sums every project only after Today's own queries are queued. */
+const readMoneyDeferred: typeof readMoneyToChase = async (reader, today) => {
+  await new Promise((resolve) => setTimeout(resolve));
+  return readMoneyToChase(reader, today);
+};
+
 /** What is overdue, due or ready to invoice, when there is any. */
 export function MoneyCard(): ReactNode {
   const navigation = useAppNavigation();
   const device = useDevice();
   const { format } = device;
-  const money = useLive(readMoneyToChase, device.today);
+  const money = useLive(readMoneyDeferred, device.today);
   const [picking, setPicking] = useState(false);
   if (!money || money.overdue.length + money.due.length + money.ready.length === 0) return null;
 

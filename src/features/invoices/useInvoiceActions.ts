@@ -1,5 +1,5 @@
 import { deleteInvoice, voidInvoice } from '../../data/invoices/withdrawing';
-import type { OpenInvoice } from '../../data/invoices/list';
+import { readInvoiceLedger, type OpenInvoice } from '../../data/invoices/list';
 import { useBooks } from '../../data/useLive';
 import { paymentLinkFor } from '../../domain/paymentCodes/link';
 import { withoutInvoice } from '../../domain/payments/ledgerChanges';
@@ -39,7 +39,7 @@ function formatReminder({ invoice, listed }: OpenInvoice, format: Format): strin
 }
 
 export function useInvoiceActions(open: OpenInvoice): (Action | false)[] {
-  const { invoice, listed, ledger } = open;
+  const { invoice, listed } = open;
   const { id, projectId, number, currency } = invoice;
   const books = useBooks();
   const navigation = useAppNavigation();
@@ -53,6 +53,7 @@ export function useInvoiceActions(open: OpenInvoice): (Action | false)[] {
     danger: true,
     onPress: () =>
       attempt(async () => {
+        const ledger = await readInvoiceLedger(books, id, today);
         const releases = ledger && invoice.status === 'issued';
         const effects = releases
           ? [

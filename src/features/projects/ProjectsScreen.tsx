@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { BilledProject } from '../../data/billing/billedProjects';
-import { readClients } from '../../data/clients';
-import { readProjectList } from '../../data/projects/projectList';
+import { readClientsAndProjects } from '../../data/projects/projectList';
 import { useLive } from '../../data/useLive';
 import type { Project } from '../../domain/records/project';
 import { matchesSearch } from '../../domain/search';
@@ -24,8 +23,7 @@ import { statusOptions } from './projectWords';
 
 export function ProjectsScreen(): ReactNode {
   const navigation = useAppNavigation();
-  const projects = useLive(readProjectList, useDevice().today);
-  const clients = useLive(readClients);
+  const [clients, projects] = useLive(readClientsAndProjects, useDevice().today) ?? [];
   const search = useSearch();
   const [status, setStatus] = useState<Project['status']>('active');
   const [clientId, setClientId] = useState<string | null>(null);
