@@ -28,7 +28,7 @@ async function createSampleDatabase(dataDirectory: string): Promise<void> {
   const storage = nodeStorage(path.join(dataDirectory, 'books.db'));
   const books = await openBooks({ storage, locale: { current: () => LOCALE } });
   await sampleBooks(NOW, LOCALE).saveTo(books);
-  await startTimer(books, { projectId: 'booking', note: 'Calendar sync' }, NOW - 47 * 60_000);
+  await startTimer(books, { projectId: 'teaser', note: 'Colour grade' }, NOW - 27 * 60_000);
 }
 
 async function saveScreenshot(page: Page, name: string, expectedText: string): Promise<void> {
