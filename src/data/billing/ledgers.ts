@@ -15,7 +15,8 @@ const INVOICE_ORDER_SQL = 'order by issueDate, createdAt, rowid';
 export async function readLedgerOf(reader: Reader, { project, figures }: BilledProject): Promise<Ledger> {
   const [invoices, payments, shares] = await Promise.all([
     reader.rows<Receivable>(
-      `select id, number, preTax, total from invoices where projectId = ? and status = 'issued' ${INVOICE_ORDER_SQL}`,
+      `select id, number, refundCredit, preTax, total from invoices
+       where projectId = ? and status = 'issued' ${INVOICE_ORDER_SQL}`,
       [project.id],
     ),
     reader.list('payments', 'where projectId = ? order by createdAt', [project.id]),
@@ -34,13 +35,14 @@ export async function readLedger(reader: Reader, projectId: string, today: Plain
 
 /**
  * Reads the payment `paymentId` and every later one (for a new id, only the latest payment), with the
- * invoices that are unpaid or that those payments pay. A receipt changes no earlier payment, so this is
- * enough to save one. `earned` is not read: refunds and write-offs need `readLedger`.
+ * invoice `invoiceId` and those that are unpaid or that those payments pay. A receipt changes no earlier
+ * payment, so this is enough to save one. `earned` is not read: refunds and write-offs need `readLedger`.
  */
 export async function readPartialLedger(
   reader: Reader,
   { id: projectId, settledThrough }: Project,
   paymentId: string,
+  invoiceId: string | null,
 ): Promise<Ledger> {
   const paymentFilter = `where projectId = ? and createdAt >= coalesce(
     (select createdAt from payments where id = ?), (select max(createdAt) from payments where projectId = ?))`;
@@ -50,13 +52,13 @@ export async function readPartialLedger(
     reader.list('payments', `${paymentFilter} order by createdAt`, filterArgs),
     reader.rows<Share>(`select paymentId, invoiceId, amount ${allocationSource} order by rowid`, filterArgs),
     reader.rows<Receivable & { allocated: number }>(
-      `select id, number, preTax, total, ${ALLOCATED_AMOUNT_SQL} as allocated from invoices
+      `select id, number, refundCredit, preTax, total, ${ALLOCATED_AMOUNT_SQL} as allocated from invoices
        where projectId = ? and status = 'issued'
-         and (allocated < total or id in (select invoiceId ${allocationSource})) ${INVOICE_ORDER_SQL}`,
-      [projectId, ...filterArgs],
+         and (allocated < total or id = ? or id in (select invoiceId ${allocationSource})) ${INVOICE_ORDER_SQL}`,
+      [projectId, invoiceId, ...filterArgs],
     ),
   ]);
-  const sharesByInvoiceId = groupBy(shares, ({ invoiceId }) => invoiceId);
+  const sharesByInvoiceId = groupBy(shares, (share) => share.invoiceId);
   const invoices = invoiceRows.map(({ allocated, ...invoice }) => ({
     ...invoice,
     previouslyAllocated: allocated - sumOf(sharesByInvoiceId.get(invoice.id) ?? [], ({ amount }) => amount),

@@ -170,6 +170,16 @@ describe('a refund before invoicing', () => {
     expect((await invoice(await issue())).due).toBe(50_000);
   });
 
+  test('does not pay the invoice when the refunded payment’s amount is corrected', async () => {
+    const { issue, invoice, pay, refund } = await open(100_000);
+    const paymentId = await pay(50_000);
+    await refund(30_000, paymentId);
+    const invoiceId = await issue();
+    await pay(51_000, { id: paymentId, invoiceId });
+
+    expect((await invoice(invoiceId)).due).toBe(49_000);
+  });
+
   test('is not deducted where it returned an overpayment', async () => {
     const { issue, invoice, pay, refund } = await open(100_000);
     await refund(20_000, await pay(120_000));

@@ -1,8 +1,8 @@
 import type { Ledger } from '../../domain/payments/ledger';
 import {
+  applyUnallocatedPayments,
   withoutPayment,
   withPayment,
-  applyUnallocatedPayments,
   withRestoredPayment,
 } from '../../domain/payments/ledgerChanges';
 import { paymentFrom, type PaymentDetails } from '../../domain/payments/paymentDetails';
@@ -21,7 +21,7 @@ export function savePayment(
 ): Promise<string> {
   return books.write(async (transaction) => {
     const project = await transaction.get('projects', projectId);
-    const partialLedger = await readPartialLedger(transaction, project, id);
+    const partialLedger = await readPartialLedger(transaction, project, id, details.invoiceId);
     const hasOnlyReceipts = [details, ...partialLedger.payments].every(({ kind }) => isReceipt(kind));
     const ledger = hasOnlyReceipts ? partialLedger : await readLedger(transaction, projectId, today);
     const payment = paymentFrom(details, { id, now }, project, ledger);

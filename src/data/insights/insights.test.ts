@@ -116,6 +116,22 @@ describe('groups', () => {
       { net: 100_000, seconds: 6 * 3600, netPerHour: 5000 },
     ]);
   });
+
+  test.each([
+    { kind: 'importedWork', receivedOn: '2027-01-05' },
+    { kind: 'partial', receivedOn: '2026-12-01' },
+  ] as const)('exclude the refund of imported work from net per hour (kind $kind)', async (fields) => {
+    const books = await oneProject({
+      projects: [aProject({ settledThrough: '2027-01-03' })],
+      payments: [
+        aPayment({ id: 'original', ...fields }),
+        aPayment({ kind: 'refund', refundOf: 'original', amount: 4000 }),
+        aPayment(),
+      ],
+      entries: [worked('2027-01-04T09:00', '2027-01-04T11:00')],
+    });
+    expect((await insightsOf(books, JANUARY)).by('client')).toMatchObject([{ netPerHour: 5000 }]);
+  });
 });
 
 describe('hours', () => {

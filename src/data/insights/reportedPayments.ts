@@ -12,8 +12,11 @@ export async function readReportedPayments(
 ): Promise<ReportedPayment[]> {
   // Fetching costs by the column, so each payment comes as one. None of these values can hold a comma.
   const rows = await reader.rows<{ joined: string }>(
-    `select printf('%s,%s,%s,%s,%d,%d,%d,%s,%s',
-       projectId, kind, receivedOn, currency, amount, commission, tax, rateToReporting, rateCurrency) as joined
+    `select printf('%s,%s,%s,%s,%d,%d,%d,%s,%s,%s',
+       projectId, kind, receivedOn, currency, amount, commission, tax, rateToReporting, rateCurrency,
+       case when refundOf is not null then
+         (select kind || ',' || receivedOn from payments original where original.id = payments.refundOf)
+       end) as joined
      from payments ${INCOME_BETWEEN} order by receivedOn`,
     [first, last],
   );
@@ -29,6 +32,7 @@ export async function readReportedPayments(
       tax: Number(values[6]),
       rateToReporting: values[7] || null,
       rateCurrency: values[8] || null,
+      refundedPayment: values[9] ? { kind: values[9], receivedOn: values[10] } : null,
     } as ReportedPayment;
   });
 }

@@ -1,7 +1,7 @@
 import type { InvoiceSource } from '../../domain/invoicing/compose';
 import type { UnbilledEntry } from '../../domain/invoicing/offers';
 import type { Ledger } from '../../domain/payments/ledger';
-import { getUninvoicedRefundCredit } from '../../domain/payments/takings';
+import { getAvailableRefundCredit } from '../../domain/payments/refundCredit';
 import type { Project } from '../../domain/records/project';
 import type { PlainDate } from '../../domain/time/calendar';
 import { createZoneConverter } from '../../domain/time/zoneConverter';
@@ -20,8 +20,8 @@ async function readUnbilledEntries(reader: Reader, project: Project, zone: strin
      from entries indexed by entries_unbilled where projectId = ? and ${UNBILLED_ENTRY} order by startedAt`,
     [project.id],
   );
-  const dateOf = createZoneConverter(zone).toDate;
-  return rows.map((row) => ({ ...row, date: dateOf(row.startedAt) }));
+  const { toDate } = createZoneConverter(zone);
+  return rows.map((row) => ({ ...row, date: toDate(row.startedAt) }));
 }
 
 export async function readTakenNumbers(reader: Reader): Promise<Set<string>> {
@@ -29,14 +29,6 @@ export async function readTakenNumbers(reader: Reader): Promise<Set<string>> {
     'select numberKey from invoices where numberKey is not null',
   );
   return new Set(rows.map(({ numberKey }) => numberKey));
-}
-
-async function readUsedRefundCredit(reader: Reader, projectId: string): Promise<number> {
-  const rows = await reader.rows<{ amount: number }>(
-    `select total(refundCredit) as amount from invoices where projectId = ? and status = 'issued'`,
-    [projectId],
-  );
-  return rows[0]?.amount ?? 0;
 }
 
 export async function readInvoiceSource(
@@ -47,22 +39,20 @@ export async function readInvoiceSource(
 ): Promise<InvoiceSource & { ledger: Ledger }> {
   const billed = await readBilledProject(reader, projectId, today);
   const { project, figures } = billed;
-  const [client, settings, takenNumbers, entries, revisions, periods, ledger, usedRefundCredit] =
-    await Promise.all([
-      reader.get('clients', project.clientId),
-      readSettings(reader),
-      readTakenNumbers(reader),
-      readUnbilledEntries(reader, project, zone),
-      reader.list(
-        'revisions',
-        `where projectId = ? and status = 'done' and invoiceId is null and extraCharge > 0
+  const [client, settings, takenNumbers, entries, revisions, periods, ledger] = await Promise.all([
+    reader.get('clients', project.clientId),
+    readSettings(reader),
+    readTakenNumbers(reader),
+    readUnbilledEntries(reader, project, zone),
+    reader.list(
+      'revisions',
+      `where projectId = ? and status = 'done' and invoiceId is null and extraCharge > 0
        order by requestedOn, createdAt`,
-        [projectId],
-      ),
-      readPeriods(reader, project, today),
-      readLedgerOf(reader, billed),
-      readUsedRefundCredit(reader, projectId),
-    ]);
+      [projectId],
+    ),
+    readPeriods(reader, project, today),
+    readLedgerOf(reader, billed),
+  ]);
   return {
     project,
     client,
@@ -71,7 +61,7 @@ export async function readInvoiceSource(
     entries,
     revisions,
     ledger,
-    availableRefundCredit: Math.max(0, getUninvoicedRefundCredit(ledger) - usedRefundCredit),
+    availableRefundCredit: getAvailableRefundCredit(ledger),
     periods: periods.filter(({ state }) => state === 'open'),
     priceLeft: project.billingModel === 'fixed' ? figures.unbilledWork : 0,
   };

@@ -38,7 +38,7 @@ test.each<[string, Read]>([
   ['readGlance', (reader) => readGlance(reader, NOW)],
   ['readTimerOf', (reader) => readTimerOf(reader, 'project')],
   ['readEntryStart', (reader) => readEntryStart(reader, {}, NOW, 'UTC')],
-  ['readPartialLedger', (reader) => readPartialLedger(reader, aProject(), 'new-payment')],
+  ['readPartialLedger', (reader) => readPartialLedger(reader, aProject(), 'new-payment', null)],
   ['readProjectList', (reader) => readProjectList(reader, TODAY)],
   ['readProjectHeading', (reader) => readProjectHeading(reader, 'project')],
   ['readOverview', (reader) => readOverview(reader, 'project', TODAY)],

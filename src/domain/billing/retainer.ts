@@ -2,6 +2,7 @@ import type { Minor } from '../money/exact';
 import type { Project } from '../records/project';
 import { addDays, type DateRange, type PlainDate } from '../time/calendar';
 import { monthlyFeeOn } from './datedRates';
+import { isSettledElsewhere } from './settledElsewhere';
 
 export interface RetainerPeriod {
   startsOn: PlainDate;
@@ -44,8 +45,7 @@ export function billablePeriods(project: Project, today: PlainDate): RetainerPer
   const periods: RetainerPeriod[] = [];
   for (let startsOn = project.startDate; startsOn <= until;) {
     const nextStartsOn = nextPeriodStart(project, startsOn);
-    const isSettledElsewhere = startsOn <= (project.settledThrough ?? '');
-    if (isActiveOn(project, startsOn) && !isSettledElsewhere)
+    if (isActiveOn(project, startsOn) && !isSettledElsewhere(startsOn, project.settledThrough))
       periods.push({ startsOn, nextStartsOn, fee: monthlyFeeOn(project, startsOn) });
     startsOn = nextStartsOn;
   }

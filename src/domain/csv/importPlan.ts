@@ -1,3 +1,4 @@
+import { isSettledElsewhere } from '../billing/settledElsewhere';
 import { groupBy, sumOf } from '../collections';
 import { memoize } from '../memoize';
 import type { Client } from '../records/client';
@@ -8,7 +9,6 @@ import { normalizeName, type FallbackNames, type Names } from './names';
 import type { ParsedEntry } from './parsedEntries';
 import { parseHourlyRate } from './parseRate';
 import type { OnProgress } from './progress';
-import { isSettled } from './settledDate';
 
 interface ExistingData {
   clients: Client[];
@@ -130,7 +130,7 @@ export function deriveHourlyRates(
   for (const { entry } of [...entries].reverse()) {
     const { row, start, date } = entry;
     const next = newestFirst[newestFirst.length - 1];
-    if (next && (isSettled(date, settledThrough) || newestFirst.length === MAX_RATES)) break;
+    if (next && (isSettledElsewhere(date, settledThrough) || newestFirst.length === MAX_RATES)) break;
     if (row.currency && row.currency !== currency) continue;
     const rate = parseHourlyRate(row, row.interval.seconds, currency);
     if (next?.rate === rate) next.from = start;

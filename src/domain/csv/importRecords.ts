@@ -1,3 +1,4 @@
+import { isSettledElsewhere } from '../billing/settledElsewhere';
 import { chunksOf, groupBy } from '../collections';
 import { clientDefaults, type Client } from '../records/client';
 import { projectDefaults, type Project } from '../records/project';
@@ -7,7 +8,6 @@ import type { KeyedEntry } from './deduplicate';
 import { deriveHourlyRates, type ImportPlan, type PlannedProject } from './importPlan';
 import { normalizeName } from './names';
 import { BATCH_SIZE } from './progress';
-import { isSettled } from './settledDate';
 
 interface RecordContext {
   importId: string;
@@ -100,7 +100,7 @@ export function createImportRecords(plan: ImportPlan, context: RecordContext): I
       note: entry.row.note,
       billable: entry.row.billable,
       invoiceId: null,
-      settled: isSettled(entry.date, settledThrough),
+      settled: isSettledElsewhere(entry.date, settledThrough),
       importId,
       importKey,
     });

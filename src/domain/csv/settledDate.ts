@@ -1,10 +1,7 @@
+import { isSettledElsewhere } from '../billing/settledElsewhere';
 import { owedOn, type Ledger } from '../payments/ledger';
 import type { Project } from '../records/project';
 import { addDays, type PlainDate } from '../time/calendar';
-
-export function isSettled(date: PlainDate, settledThrough: PlainDate | null): boolean {
-  return settledThrough !== null && date <= settledThrough;
-}
 
 /**
  * Returns the latest `settledThrough` that an existing project can take without any paid work becoming owed:
@@ -24,7 +21,7 @@ export function limitSettledDate(
   // Before the first import, an overpayment is assumed to be for the imported work. After it, it is an advance.
   const owed = project.settledThrough ? owedOn(ledger) : Math.max(0, owedOn(ledger));
   const firstRequiredPaymentDate = [...new Set(ledger.payments.map(({ receivedOn }) => receivedOn))]
-    .filter((date) => !isSettled(date, project.settledThrough) && date <= requestedDate)
+    .filter((date) => !isSettledElsewhere(date, project.settledThrough) && date <= requestedDate)
     .sort()
     .find((date) => owedOn({ ...ledger, settledThrough: date }) > owed);
   const firstBilledDate = project.billingModel === 'retainer' ? project.startDate : firstUnsettledDate;

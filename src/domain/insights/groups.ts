@@ -1,10 +1,11 @@
+import { isSettledElsewhere } from '../billing/settledElsewhere';
 import { groupBy, sumOf } from '../collections';
 import { scale, type Minor } from '../money/exact';
 import type { Project } from '../records/project';
 import { fold } from '../search';
-import type { Instant, Span } from '../time/calendar';
+import { type PlainDate, type Instant, type Span } from '../time/calendar';
 import { trackedSeconds, type Worked } from '../time/goal';
-import type { IncomeReport } from './incomeReport';
+import { type ReportedPayment, type IncomeReport } from './incomeReport';
 
 export const groupings = ['client', 'platform', 'workSource', 'project'] as const;
 export type Grouping = (typeof groupings)[number];
@@ -83,6 +84,12 @@ export interface ProjectShare extends Omit<Earnings, 'netPerHour'> {
   ratedSeconds: number;
 }
 
+/** A refund is classified like the payment that it refunds. */
+function isForImportedWork(payment: ReportedPayment, settledThrough: PlainDate | null): boolean {
+  const { kind, receivedOn } = payment.refundedPayment ?? payment;
+  return kind === 'importedWork' || isSettledElsewhere(receivedOn, settledThrough);
+}
+
 export function projectShares(
   { span, income, projects, edgeWork }: PeriodWork,
   now: Instant,
@@ -101,9 +108,7 @@ export function projectShares(
     const paid = paymentsOf.get(id) ?? [];
     const rateMissing = lackingRates.has(id);
     if (seconds === 0 && paid.length === 0 && !rateMissing) return [];
-    const rated = paid.filter(
-      ({ payment }) => payment.kind !== 'importedWork' && payment.receivedOn > (settledThrough ?? ''),
-    );
+    const rated = paid.filter(({ payment }) => !isForImportedWork(payment, settledThrough));
     return {
       project,
       net: sumOf(paid, ({ net }) => net),

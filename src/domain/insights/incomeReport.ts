@@ -8,7 +8,10 @@ import type { Payment } from '../records/payment';
 import { daysBetween, type DateRange, type PlainDate } from '../time/calendar';
 
 export type ReportedPayment = RatedPayment &
-  Pick<Payment, 'projectId' | 'kind' | 'amount' | 'tax' | 'commission'>;
+  Pick<Payment, 'projectId' | 'kind' | 'amount' | 'tax' | 'commission'> & {
+    /** Null unless `kind` is `refund`. */
+    refundedPayment: Pick<Payment, 'kind' | 'receivedOn'> | null;
+  };
 
 /** A payment that has a rate, with its net in the reporting currency and in its own. */
 export interface Counted {

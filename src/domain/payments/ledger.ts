@@ -1,3 +1,4 @@
+import { isSettledElsewhere } from '../billing/settledElsewhere';
 import { createGroupLookup, sumOf } from '../collections';
 import type { InvoiceBalance } from '../invoicing/standing';
 import type { Minor } from '../money/exact';
@@ -5,7 +6,7 @@ import type { Invoice } from '../records/invoice';
 import type { Allocation, Payment } from '../records/payment';
 import type { PlainDate } from '../time/calendar';
 
-export interface Receivable extends Pick<Invoice, 'id' | 'number' | 'preTax' | 'total'> {
+export interface Receivable extends Pick<Invoice, 'id' | 'number' | 'refundCredit' | 'preTax' | 'total'> {
   /** Set in a partial ledger: the amount allocated by the older payments that were not loaded. */
   previouslyAllocated?: Minor;
 }
@@ -47,7 +48,8 @@ export function purposeOf(ledger: Ledger, payment: Payment): Purpose {
   const source = (payment.refundOf && ledger.payments.find(({ id }) => id === payment.refundOf)) || payment;
   if (source.kind === 'tip' || source.kind === 'writeOff') return source.kind;
   if (source.kind === 'importedWork') return 'history';
-  return source.receivedOn <= (ledger.settledThrough ?? '') && getAllocatedAmount(ledger, source) === 0
+  return isSettledElsewhere(source.receivedOn, ledger.settledThrough) &&
+    getAllocatedAmount(ledger, source) === 0
     ? 'history'
     : 'work';
 }

@@ -6,13 +6,14 @@ import { withDerivedParts } from './derivedParts';
 import {
   getAllocatedAmount,
   getAmountDue,
-  owedOn,
   getRefunds,
+  owedOn,
   unallocatedOf,
   type Ledger,
   type Receivable,
   type Share,
 } from './ledger';
+import { getDeductedRefundCredit } from './refundCredit';
 
 /** Pays the invoices in turn, each up to what is due on it. */
 function spread(ledger: Ledger, paymentId: string, money: Minor, invoices: readonly Receivable[]): Share[] {
@@ -31,15 +32,20 @@ export function invoicePaidBy({ shares }: Ledger, paymentId: string): string | n
   return shares.find((share) => share.paymentId === paymentId)?.invoiceId ?? null;
 }
 
-function sharesAfterSaving(ledger: Ledger, payment: Payment, invoiceId: string | null): readonly Share[] {
-  const others = { ...ledger, shares: ledger.shares.filter(({ paymentId }) => paymentId !== payment.id) };
-  const chosen = ledger.invoices.find(({ id }) => id === invoiceId);
-  if (!chosen || !canPayInvoice(payment.kind)) return others.shares;
-  const earlier = ledger.payments.find(({ id }) => id === payment.id);
-  if (earlier?.settles === payment.settles && invoicePaidBy(ledger, payment.id) === invoiceId)
+/** Returns all shares of `ledger`, with `payment` allocated to `invoiceId` and then to the other unpaid invoices. */
+function allocatePayment(ledger: Ledger, payment: Payment, invoiceId: string | null): readonly Share[] {
+  const otherShares = ledger.shares.filter(({ paymentId }) => paymentId !== payment.id);
+  const selectedInvoice = ledger.invoices.find(({ id }) => id === invoiceId);
+  if (!selectedInvoice || !canPayInvoice(payment.kind)) return otherShares;
+  const storedPayment = ledger.payments.find(({ id }) => id === payment.id);
+  if (storedPayment?.settles === payment.settles && invoicePaidBy(ledger, payment.id) === invoiceId)
     return ledger.shares;
-  const inTurn = [chosen, ...ledger.invoices.filter((invoice) => invoice !== chosen)];
-  return [...others.shares, ...spread(others, payment.id, payment.settles ?? 0, inTurn)];
+
+  // A refunded amount that an invoice has deducted must not also pay an invoice.
+  const deductedCredit = storedPayment ? getDeductedRefundCredit(ledger, storedPayment) : 0;
+  const amount = Math.max(0, (payment.settles ?? 0) - deductedCredit);
+  const invoices = [selectedInvoice, ...ledger.invoices.filter((invoice) => invoice !== selectedInvoice)];
+  return [...otherShares, ...spread({ ...ledger, shares: otherShares }, payment.id, amount, invoices)];
 }
 
 /** Adds a payment, or replaces the one with its id. It pays the given invoice, and then the next unpaid. */
@@ -47,7 +53,7 @@ export function withPayment(ledger: Ledger, payment: Payment, invoiceId: string 
   const payments = [...ledger.payments.filter(({ id }) => id !== payment.id), payment].sort(
     (a, b) => a.createdAt - b.createdAt,
   );
-  const changed = { ...ledger, payments, shares: sharesAfterSaving(ledger, payment, invoiceId) };
+  const changed = { ...ledger, payments, shares: allocatePayment(ledger, payment, invoiceId) };
 
   const original = payments.find(
     ({ id }) => id === (payment.kind === 'refund' ? payment.refundOf : payment.id),
@@ -95,7 +101,7 @@ export function withRestoredPayment(ledger: Ledger, earlier: Ledger, paymentId: 
   return withDerivedParts(whole, whole);
 }
 
-/** Puts money that has paid no invoice yet towards this one, oldest first. */
+/** Allocates the unallocated part of each payment to `invoiceId`, oldest payment first. */
 export function applyUnallocatedPayments(ledger: Ledger, invoiceId: string): Ledger {
   const invoice = ledger.invoices.find(({ id }) => id === invoiceId);
   if (!invoice) return ledger;

@@ -1,8 +1,9 @@
+import { sumOf } from '../collections';
 import { percentOf, type Minor } from '../money/exact';
 import { isReceipt, type Payment } from '../records/payment';
 import type { Project } from '../records/project';
 import type { Instant } from '../time/calendar';
-import type { Ledger } from './ledger';
+import { getRefunds, type Ledger } from './ledger';
 import { withPayment } from './ledgerChanges';
 
 /** What the user says about a payment. Its other figures are worked out. */
@@ -48,17 +49,20 @@ function beforeCommission(
 }
 
 /** The tax within a payment, and the project's percentage of the rest. */
-export function usualPartsOf(
+export function calculateDefaultParts(
   details: PaymentDetails,
   id: string,
   project: Project,
   ledger: Ledger,
 ): Pick<Payment, 'tax' | 'commission'> {
   const payment = beforeCommission(details, { id, now: 0 }, project, ledger);
-  // Its refunds change neither figure, and would refuse an amount that is still being typed.
-  const unrefunded = { ...ledger, payments: ledger.payments.filter(({ refundOf }) => refundOf !== id) };
-  const tax =
-    withPayment(unrefunded, payment, details.invoiceId).payments.find((saved) => saved.id === id)?.tax ?? 0;
+  // `withPayment` rejects an amount below the payment's refunds, which occurs while the user is typing.
+  const isBelowRefunds = payment.amount < sumOf(getRefunds(ledger, id), ({ amount }) => amount);
+  const payments = isBelowRefunds
+    ? ledger.payments.filter(({ refundOf }) => refundOf !== id)
+    : ledger.payments;
+  const updatedLedger = withPayment({ ...ledger, payments }, payment, details.invoiceId);
+  const tax = updatedLedger.payments.find((saved) => saved.id === id)?.tax ?? 0;
   return { tax, commission: percentOf(payment.amount - tax, project.commissionPct) };
 }
 
@@ -72,6 +76,6 @@ export function paymentFrom(
   if (!isReceipt(payment.kind)) return payment;
   return {
     ...payment,
-    commission: details.commission ?? usualPartsOf(details, payment.id, project, ledger).commission,
+    commission: details.commission ?? calculateDefaultParts(details, payment.id, project, ledger).commission,
   };
 }

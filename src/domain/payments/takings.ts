@@ -1,17 +1,7 @@
 import { sumOf } from '../collections';
 import { scale, type Minor } from '../money/exact';
 import { incomeOf } from '../money/income';
-import {
-  getAllocatedAmount,
-  getAmountDue,
-  getRefunds,
-  owedOn,
-  preTaxOf,
-  purposeOf,
-  receivedFor,
-  type Ledger,
-  type Receivable,
-} from './ledger';
+import { getAmountDue, owedOn, purposeOf, receivedFor, type Ledger, type Receivable } from './ledger';
 
 /** What a project has brought in, in its own currency. */
 export interface Takings {
@@ -56,18 +46,4 @@ export function remainderOf(ledger: Ledger): Minor {
   const due = sumOf(ledger.invoices, (invoice) => getAmountDue(ledger, invoice));
   const duePreTax = sumOf(ledger.invoices, (invoice) => preTaxDue(invoice, getAmountDue(ledger, invoice)));
   return due + Math.max(0, owedOn(ledger) - duePreTax);
-}
-
-/**
- * The amount by which refunds of money that paid no invoice have lowered billed. That work is still
- * uninvoiced, so an invoice for it must deduct this amount.
- */
-export function getUninvoicedRefundCredit(ledger: Ledger): Minor {
-  return sumOf(ledger.payments, (payment) => {
-    const refunds = getRefunds(ledger, payment.id);
-    const refundedAmount = sumOf(refunds, ({ settles }) => settles ?? 0);
-    const unallocatedAmount = (payment.settles ?? 0) - getAllocatedAmount(ledger, payment);
-    const returnedOverpayment = sumOf(refunds, (refund) => -preTaxOf(refund) - refund.credit);
-    return Math.max(0, Math.min(refundedAmount, unallocatedAmount) - returnedOverpayment);
-  });
 }

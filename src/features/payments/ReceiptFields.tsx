@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { readConversion } from '../../data/rates/conversion';
 import { useLive } from '../../data/useLive';
 import { scale } from '../../domain/money/exact';
-import { usualPartsOf } from '../../domain/payments/paymentDetails';
+import { calculateDefaultParts } from '../../domain/payments/paymentDetails';
 import { canPayInvoice } from '../../domain/records/payment';
 import { t } from '../../i18n/text';
 import { useDevice } from '../../ui/Device';
@@ -39,7 +39,7 @@ export function ReceiptFields({ form, ...context }: PaymentFieldsProps): ReactNo
     stored ? 'stored' : 'project',
   );
 
-  const usual = usualPartsOf(detailsOf(values), stored?.id ?? '', project, ledger);
+  const usual = calculateDefaultParts(detailsOf(values), stored?.id ?? '', project, ledger);
   const suggested =
     stored && commissionFrom === 'stored'
       ? scale(stored.commission, amount ?? 0, stored.amount)

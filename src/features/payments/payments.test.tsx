@@ -66,6 +66,24 @@ test('changing the currency converts the prefilled amount', async () => {
   expect(screen.getByLabelText('Settles')).toHaveDisplayValue('600.00');
 });
 
+test('a write-off does not keep a prefilled amount that was converted to another currency', async () => {
+  await openWithBrlRate();
+  await startPaymentIn('BRL');
+  await screen.findByDisplayValue(/^3,?191\.40$/);
+  await tap('Write-off', 'radio');
+
+  expect(screen.getByLabelText('Written off')).toHaveDisplayValue('600.00');
+});
+
+test('a write-off keeps a typed amount', async () => {
+  await open();
+  await tap('Add payment');
+  await type('Client paid', '25');
+  await tap('Write-off', 'radio');
+
+  expect(screen.getByLabelText('Written off')).toHaveDisplayValue('25.00');
+});
+
 test('changing to a currency without a rate clears the prefilled amount', async () => {
   await open();
   await startPaymentIn('LKR');

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { getAmountDue, owedOn } from '../../domain/payments/ledger';
 import { withoutPayment } from '../../domain/payments/ledgerChanges';
 import { isReceipt } from '../../domain/records/payment';
@@ -64,6 +64,9 @@ export function WriteOffField({ form, project, ledger, stored }: PaymentFieldsPr
   const invoice = open.invoices.find(({ id }) => id === invoiceId);
   const maxAmount = Math.max(invoice ? getAmountDue(open, invoice) : owedOn(open), stored?.amount ?? 0);
   useSuggestion(form, 'currency', project.currency);
+  // A prefilled amount may have been converted to another currency, so it is replaced. A typed amount is kept.
+  const [isAmountEdited, setAmountEdited] = useState(Boolean(stored) || form.getFieldState('amount').isDirty);
+  useSuggestion(form, 'amount', isAmountEdited ? undefined : maxAmount || null);
   return (
     <AmountField
       control={form.control}
@@ -72,6 +75,7 @@ export function WriteOffField({ form, project, ledger, stored }: PaymentFieldsPr
       currency={currency}
       required
       aboveZero
+      onEdit={() => setAmountEdited(true)}
       check={(amount) =>
         (amount ?? 0) > maxAmount
           ? t('payments.form.writeOffTooLarge', { amount: format.money(maxAmount, currency) })
