@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { padToTwoDigits } from '../domain/time/padToTwoDigits';
 import { parseTimeOfDay, type TimeOfDay } from '../domain/time/timeOfDay';
 import { t } from '../i18n/text';
 import { Button } from './Button';
@@ -20,14 +21,14 @@ interface Props {
   onClose: () => void;
 }
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
-
 /** Tap an hour and then a minute, or type the time. */
 export function TimePicker({ label, time, onPick, onClose }: Props): ReactNode {
   const { uses24HourClock } = useDevice().locale;
   const print = (hour: number, minutes = ''): string =>
-    uses24HourClock ? twoDigits(hour) + minutes : `${hour % 12 || 12}${minutes} ${hour < 12 ? 'am' : 'pm'}`;
-  const printWhole = ({ hour, minute }: TimeOfDay): string => print(hour, `:${twoDigits(minute)}`);
+    uses24HourClock
+      ? padToTwoDigits(hour) + minutes
+      : `${hour % 12 || 12}${minutes} ${hour < 12 ? 'am' : 'pm'}`;
+  const printWhole = ({ hour, minute }: TimeOfDay): string => print(hour, `:${padToTwoDigits(minute)}`);
 
   const [text, setText] = useState(printWhole(time));
   const [refused, setRefused] = useState(false);
@@ -64,7 +65,7 @@ export function TimePicker({ label, time, onPick, onClose }: Props): ReactNode {
         label={t('common.fields.minute')}
         options={Array.from({ length: 12 }, (_, step) => ({
           value: step * 5,
-          label: `:${twoDigits(step * 5)}`,
+          label: `:${padToTwoDigits(step * 5)}`,
         }))}
         value={current.minute}
         onChange={(minute) => finish({ ...current, minute })}

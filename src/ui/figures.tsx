@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Inline } from './layout';
+import { Inline, MIN_COLUMN_WIDTH } from './layout';
 import { FittedText, Text, useDigitWidth, type Tone } from './Text';
 import { CARD_INSET, radius, space, useTheme } from './theme';
 
@@ -57,7 +57,7 @@ export function TileGrid({ children }: { children: ReactNode }): ReactNode {
 export function Tile({ caption, ...figure }: FigureProps & { caption: string }): ReactNode {
   const { colors } = useTheme();
   const figureWidth = figure.value.length * useDigitWidth(sizeFor(figure.value, true));
-  const flexBasis = Math.max(132, figureWidth + 2 * space.lg) * useWindowDimensions().fontScale;
+  const flexBasis = Math.max(MIN_COLUMN_WIDTH, figureWidth + 2 * space.lg) * useWindowDimensions().fontScale;
   return (
     <View style={[styles.tile, { flexBasis, backgroundColor: colors.surface }]}>
       <Headline minor {...figure} />

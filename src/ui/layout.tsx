@@ -23,9 +23,11 @@ export function useEffectiveWidth(): number {
   return width / fontScale;
 }
 
+export const MIN_COLUMN_WIDTH = 132;
+
 /** Equal columns, which stack on a narrow screen or with large text. `minColumnWidth` is in dp at font scale 1. */
 export function Columns({
-  minColumnWidth = 132,
+  minColumnWidth = MIN_COLUMN_WIDTH,
   children,
 }: {
   minColumnWidth?: number;

@@ -3,9 +3,7 @@ import { chunksOf } from '../../domain/collections';
 import { entry, type Entry } from '../../domain/records/work';
 import { columns, toSqlValue, type Column, type SqlValue } from '../store/columns';
 import { placeholders } from '../store/reader';
-import type { Transaction } from '../store/transaction';
-
-const MAX_SQL_VALUES = 999;
+import { MAX_SQL_VALUES, type Transaction } from '../store/transaction';
 
 const getSqlValue = (record: Entry, column: Column): SqlValue =>
   toSqlValue(column, record[column.name as keyof Entry]);

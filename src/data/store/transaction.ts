@@ -5,7 +5,7 @@ import type { RecordOf, Table } from '../../domain/records/tables';
 import { columns, toSqlValue, type Column, type SqlValue } from './columns';
 import { placeholders, Reader } from './reader';
 
-const MAX_SQL_VALUES = 999;
+export const MAX_SQL_VALUES = 999;
 
 export function newId(): string {
   return randomId();

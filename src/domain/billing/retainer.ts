@@ -1,6 +1,7 @@
 import type { Minor } from '../money/exact';
 import type { Project } from '../records/project';
 import { addDays, type DateRange, type PlainDate } from '../time/calendar';
+import { padToTwoDigits } from '../time/padToTwoDigits';
 import { monthlyFeeOn } from './datedRates';
 import { isSettledElsewhere } from './settledElsewhere';
 
@@ -16,13 +17,11 @@ export function billingDayOf({ startDate, billingDay }: Schedule): number {
   return billingDay ?? Math.min(28, Number(startDate.slice(8)));
 }
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
-
 /** Every month has a billing day, so this needs no calendar, which would be slow over years of periods. */
 function billingDateAfter(date: PlainDate, day: number): PlainDate {
   const month = Number(date.slice(5, 7)) + (Number(date.slice(8)) < day ? 0 : 1);
   const year = Number(date.slice(0, 4)) + (month > 12 ? 1 : 0);
-  return `${year}-${twoDigits(month > 12 ? 1 : month)}-${twoDigits(day)}`;
+  return `${year}-${padToTwoDigits(month > 12 ? 1 : month)}-${padToTwoDigits(day)}`;
 }
 
 /** A first period of a single day joins the next. */

@@ -1,4 +1,4 @@
-import { fold } from '../search';
+import { normalizeText } from './normalizeText';
 
 /**
  * Each field's headings, in order of priority. Matching ignores case, accents, spaces and punctuation, and
@@ -41,9 +41,6 @@ export const fields = Object.keys(headingsByField) as Field[];
 
 /** Each field's column index, or null if the file has no such column. */
 export type ColumnMap = Record<Field, number | null>;
-
-/** Lower-cases `text`, strips accents and converts full-width characters. */
-export const normalizeText = (text: string): string => fold(text.normalize('NFKC'));
 
 const normalizeHeading = (heading: string): string => normalizeText(heading).replace(/[^a-z0-9а-я]/g, '');
 

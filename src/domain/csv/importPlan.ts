@@ -1,13 +1,11 @@
-import { isSettledElsewhere } from '../billing/settledElsewhere';
 import { groupBy, sumOf } from '../collections';
 import { memoize } from '../memoize';
 import type { Client } from '../records/client';
 import type { Project } from '../records/project';
-import type { DateRange, PlainDate } from '../time/calendar';
+import type { DateRange } from '../time/calendar';
 import { filterNewEntries, type ExistingEntry, type KeyedEntry } from './deduplicate';
 import { normalizeName, type FallbackNames, type Names } from './names';
 import type { ParsedEntry } from './parsedEntries';
-import { parseHourlyRate } from './parseRate';
 import type { OnProgress } from './progress';
 
 interface ExistingData {
@@ -116,26 +114,4 @@ export async function planImport(
     dateRange: first && last ? { first, last } : null,
   };
   return { projects, totals, duplicateCount: entries.length - newEntries.length };
-}
-
-/** Bounds the size of a project record when every row has a different rate. */
-const MAX_RATES = 1000;
-
-/** Returns a new project's rate history: the rates of its unsettled entries, or else the file's latest rate. */
-export function deriveHourlyRates(
-  { entries, currency }: PlannedProject,
-  settledThrough: PlainDate | null,
-): Project['hourlyRates'] {
-  const newestFirst: Project['hourlyRates'] = [];
-  for (const { entry } of [...entries].reverse()) {
-    const { row, start, date } = entry;
-    const next = newestFirst[newestFirst.length - 1];
-    if (next && (isSettledElsewhere(date, settledThrough) || newestFirst.length === MAX_RATES)) break;
-    if (row.currency && row.currency !== currency) continue;
-    const rate = parseHourlyRate(row, row.interval.seconds, currency);
-    if (next?.rate === rate) next.from = start;
-    else if (rate && start !== next?.from) newestFirst.push({ from: start, rate });
-  }
-  const [initial, ...changes] = newestFirst.reverse();
-  return [{ from: 0, rate: initial?.rate ?? 0 }, ...changes];
 }

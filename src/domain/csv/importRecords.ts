@@ -5,7 +5,8 @@ import { projectDefaults, type Project } from '../records/project';
 import type { Entry, Task } from '../records/work';
 import type { Instant, PlainDate } from '../time/calendar';
 import type { KeyedEntry } from './deduplicate';
-import { deriveHourlyRates, type ImportPlan, type PlannedProject } from './importPlan';
+import { deriveHourlyRates } from './deriveHourlyRates';
+import { type ImportPlan, type PlannedProject } from './importPlan';
 import { normalizeName } from './names';
 import { BATCH_SIZE } from './progress';
 

@@ -1,4 +1,5 @@
-import { matchColumns, normalizeText, type ColumnMap } from './columns';
+import { matchColumns, type ColumnMap } from './columns';
+import { normalizeText } from './normalizeText';
 import { parseDateTime, splitTimeRange } from './parseDateTime';
 
 /** Maps columns by heading, and by their values where the heading is ambiguous. Unclear columns stay unmapped. */

@@ -1,6 +1,6 @@
 import { addDays, isPlainDate, type PlainDate } from '../time/calendar';
 import { parseTimeOfDay } from '../time/timeOfDay';
-import { normalizeText } from './columns';
+import { normalizeText } from './normalizeText';
 
 export const dateOrders = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof dateOrders)[number];

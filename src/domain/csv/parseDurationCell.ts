@@ -1,6 +1,6 @@
 import { parseDecimal } from '../money/typedNumbers';
 import { parseDuration } from '../time/durations';
-import { normalizeText } from './columns';
+import { normalizeText } from './normalizeText';
 import { DAY_SECONDS, parseTime } from './parseDateTime';
 
 /** `days` is for spreadsheets, which store a duration as a fraction of a day. */

@@ -4,8 +4,8 @@ import { MAX_LINE_LENGTH, MAX_TEXT_LENGTH } from '../records/fields';
 import { DAY_MS, type Instant, type PlainDate, type Span } from '../time/calendar';
 import { splitLongSpan } from '../time/entries';
 import type { ZoneConverter } from '../time/zoneConverter';
-import { normalizeText } from './columns';
 import type { DatedRow } from './datedRows';
+import { normalizeText } from './normalizeText';
 import { parseCurrency } from './parseRate';
 import type { RowInterval } from './resolveInterval';
 

@@ -1,4 +1,4 @@
-import { normalizeText } from './columns';
+import { normalizeText } from './normalizeText';
 
 const totalWords = new Set(
   'total totals subtotal sum summe zwischensumme gesamt gesamtsumme gesamtstunden gesamtzeit suma soma'.split(

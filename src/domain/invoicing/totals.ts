@@ -28,3 +28,7 @@ export function calculateTotals(
   const total = preTax + sumOf(taxes, ({ amount }) => amount);
   return { subtotal, discountAmount, refundCredit, preTax, taxes, total };
 }
+
+export function hasTax({ total, preTax }: Pick<Totals, 'total' | 'preTax'>): boolean {
+  return total > preTax;
+}

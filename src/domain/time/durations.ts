@@ -1,4 +1,5 @@
 import { times } from '../money/exact';
+import { padToTwoDigits } from './padToTwoDigits';
 
 /** No stopped entry is longer. That also bounds how far back a query looks for entries reaching into a day. */
 export const MAX_ENTRY_MS = 24 * 3_600_000;
@@ -25,16 +26,14 @@ export function parseDuration(typed: string): number | null {
   return minutes ? times(60, minutes) : null;
 }
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
-
 /** `2:30`. Left-over seconds are dropped. */
 export function hoursAndMinutes(seconds: number): string {
-  return `${Math.floor(seconds / 3600)}:${twoDigits(Math.floor(seconds / 60) % 60)}`;
+  return `${Math.floor(seconds / 3600)}:${padToTwoDigits(Math.floor(seconds / 60) % 60)}`;
 }
 
 /** `2:30:05`, as a running timer shows it. */
 export function stopwatch(seconds: number): string {
-  return `${hoursAndMinutes(seconds)}:${twoDigits(Math.floor(seconds) % 60)}`;
+  return `${hoursAndMinutes(seconds)}:${padToTwoDigits(Math.floor(seconds) % 60)}`;
 }
 
 /** `2:30`, with the seconds when there are any. */

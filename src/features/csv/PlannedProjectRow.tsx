@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
-import { deriveHourlyRates, type PlannedProject } from '../../domain/csv/importPlan';
+import { deriveHourlyRates } from '../../domain/csv/deriveHourlyRates';
+import { type PlannedProject } from '../../domain/csv/importPlan';
 import type { PlainDate } from '../../domain/time/calendar';
 import { exactDuration } from '../../domain/time/durations';
 import { t } from '../../i18n/text';

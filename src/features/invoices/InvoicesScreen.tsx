@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { readInvoiceList, type ListedInvoice } from '../../data/invoices/list';
 import { useLive } from '../../data/useLive';
+import { hasTax } from '../../domain/invoicing/totals';
 import { totalsByCurrency } from '../../domain/money/totals';
 import { t } from '../../i18n/text';
 import { Card, CardSlice } from '../../ui/Card';
@@ -108,7 +109,7 @@ function Totals({
   const counted = invoices.filter((invoice) => (figure === 'due' ? isOwed(invoice) : invoice.projectId));
   const totals = totalsByCurrency(counted, (invoice) => invoice[figure]);
   if (totals.length === 0) return null;
-  const includesTax = counted.some(({ total, preTax }) => total > preTax);
+  const includesTax = counted.some(hasTax);
   return (
     <Card>
       <Headline

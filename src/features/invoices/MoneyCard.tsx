@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { readMoneyToChase } from '../../data/invoices/attention';
 import { useLive } from '../../data/useLive';
+import { hasTax } from '../../domain/invoicing/totals';
 import { totalsByCurrency } from '../../domain/money/totals';
 import { t } from '../../i18n/text';
 import { Card } from '../../ui/Card';
@@ -57,9 +58,7 @@ export function MoneyCard(): ReactNode {
             totalsByCurrency(invoices, ({ due }) => due),
             '\n',
           )}
-          caption={
-            invoices.some(({ total, preTax }) => total > preTax) ? t('invoices.card.withTax') : undefined
-          }
+          caption={invoices.some(hasTax) ? t('invoices.card.withTax') : undefined}
           onPress={() =>
             invoices.length === 1
               ? navigation.navigate('Invoice', { invoiceId: first.id })

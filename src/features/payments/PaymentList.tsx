@@ -7,8 +7,9 @@ import { Section } from '../../ui/Card';
 import { useDevice } from '../../ui/Device';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Notice } from '../../ui/notices';
-import { dotted, Row, truncateNote } from '../../ui/Row';
+import { dotted, Row } from '../../ui/Row';
 import { ShortList } from '../../ui/ShortList';
+import { truncateNote } from '../../ui/truncateNote';
 import { useAppNavigation } from '../navigation';
 
 const icons: Partial<Record<Payment['kind'], IconName>> = {

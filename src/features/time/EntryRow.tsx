@@ -5,8 +5,9 @@ import { hoursAndMinutes, stopwatch } from '../../domain/time/durations';
 import { trackedSeconds } from '../../domain/time/goal';
 import { t } from '../../i18n/text';
 import { useDevice } from '../../ui/Device';
-import { Dot, dotted, Row, truncateNote } from '../../ui/Row';
+import { Dot, dotted, Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { truncateNote } from '../../ui/truncateNote';
 import { useAppNavigation } from '../navigation';
 
 interface Props {

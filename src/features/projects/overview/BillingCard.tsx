@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Divider } from 'react-native-paper';
 import type { Overview } from '../../../data/projects/overview';
+import { hasTax } from '../../../domain/invoicing/totals';
 import type { Minor } from '../../../domain/money/exact';
 import { t } from '../../../i18n/text';
 import { Card } from '../../../ui/Card';
@@ -17,14 +18,14 @@ export function BillingCard({ overview }: { overview: Overview }): ReactNode {
   const money = (amount: Minor): string => format.money(amount, project.currency);
   const unlessZero = (label: string, amount: Minor): ReactNode =>
     amount !== 0 && <Figure label={label} value={money(amount)} />;
-  const hasTax = overview.ledger.invoices.some((invoice) => invoice.total > invoice.preTax);
+  const includesTax = overview.ledger.invoices.some(hasTax);
   const work = figures.invoiced > 0 ? 'workLeft' : 'work';
 
   return (
     <>
       <Card>
         <Headline label={t('common.figures.outstanding')} value={money(total.outstanding)} />
-        {hasTax && (
+        {includesTax && (
           <Text kind="caption" tone="quiet">
             {t('projects.overview.beforeTax')}
           </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Overview } from '../../../data/projects/overview';
 import { sumOf } from '../../../domain/collections';
+import { hasTax } from '../../../domain/invoicing/totals';
 import { getAmountDue } from '../../../domain/payments/ledger';
 import { t } from '../../../i18n/text';
 import { Card } from '../../../ui/Card';
@@ -18,7 +19,7 @@ export function InvoicesCard({ overview }: { overview: Overview }): ReactNode {
 
   const unpaidInvoices = ledger.invoices.filter((invoice) => getAmountDue(ledger, invoice) > 0);
   const amountDue = sumOf(unpaidInvoices, (invoice) => getAmountDue(ledger, invoice));
-  const includesTax = unpaidInvoices.some(({ total, preTax }) => total > preTax);
+  const includesTax = unpaidInvoices.some(hasTax);
   const dueCaption = includesTax ? t('projects.overview.dueWithTax') : t('projects.overview.due');
   return (
     <Card rows>

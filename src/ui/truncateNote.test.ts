@@ -1,4 +1,4 @@
-import { truncateNote } from './Row';
+import { truncateNote } from './truncateNote';
 
 test('truncateNote keeps a note of 60 characters', () => {
   expect(truncateNote('a'.repeat(60))).toBe('a'.repeat(60));
