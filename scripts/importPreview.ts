@@ -3,7 +3,7 @@ import { DateTime, Info } from 'luxon';
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { assignColumn, fields, type ColumnMap } from '../src/domain/csv/columns';
+import { assignColumn, importFields, type ColumnMap } from '../src/domain/csv/columns';
 import { detectTable, type CsvTable } from '../src/domain/csv/csvTable';
 import { deriveHourlyRates } from '../src/domain/csv/deriveHourlyRates';
 import { MAX_FILE_BYTES } from '../src/domain/csv/importErrors';
@@ -50,7 +50,7 @@ function applyColumnOverrides({ header, columns }: CsvTable, overrides: string[]
     const [field = '', columnNumber = ''] = override.split('=');
     return assignColumn(
       result,
-      parseChoice(field, fields),
+      parseChoice(field, importFields),
       Number(parseChoice(columnNumber, columnNumbers)) - 1,
     );
   }, columns);
@@ -82,9 +82,9 @@ function explainEmptyResult(
   });
 }
 
-function summarizeProject(planned: PlannedProject): object {
-  const { client, project, entries, seconds, currency } = planned;
-  const rate = deriveHourlyRates(planned, null).pop()?.rate;
+function summarizeProject(plannedProject: PlannedProject): object {
+  const { client, project, entries, seconds, currency } = plannedProject;
+  const rate = deriveHourlyRates(plannedProject, null).pop()?.rate;
   const hourlyRate = rate ? toPlainNumber(rate, digitsOf(currency)) : null;
   return { client, project, entries: entries.length, seconds, currency, hourlyRate };
 }
@@ -127,7 +127,7 @@ async function createPreview(): Promise<object> {
     firstDay: totals.dateRange?.first,
     lastDay: totals.dateRange?.last,
     zone,
-    fields: fields.filter((field) => options.columns[field] !== null),
+    fields: importFields.filter((field) => options.columns[field] !== null),
     projects: projects.map(summarizeProject),
     adjustments: parsed.adjustments,
     skipped: parsed.skipped.map((row) => ({ line: row.line, reason: formatSkipReason(row) })),

@@ -9,7 +9,7 @@ import { ModalLayer, ModalStackProvider, ScreenLayer } from './ModalLayer';
 import { ScrollContainer } from './ScrollContainer';
 import { FittedText, Text } from './Text';
 import { space } from './theme';
-import { Toast, SetToastAnchorContext } from './Toast';
+import { SetToastAnchorContext, Toast } from './Toast';
 
 interface Question<Answer> {
   title: string;

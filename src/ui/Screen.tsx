@@ -82,11 +82,11 @@ export function Screen({
         {actions}
       </View>
       {pinned}
-      <Body fab={fab}>
+      <ScreenBody fab={fab}>
         <LongSubtitleContext value={longSubtitle}>
           {scrollsItself ? children : <ScreenScroll>{children}</ScreenScroll>}
         </LongSubtitleContext>
-      </Body>
+      </ScreenBody>
       {footer ? (
         <View
           style={[
@@ -104,7 +104,7 @@ export function Screen({
 /** Below this effective width the floating button shows only its icon, since Paper truncates its label. */
 const FAB_LABEL_BREAKPOINT = 240;
 
-function Body({ fab, children }: Pick<ScreenProps, 'fab' | 'children'>): ReactNode {
+function ScreenBody({ fab, children }: Pick<ScreenProps, 'fab' | 'children'>): ReactNode {
   const { colors } = useTheme();
   const fabLabelFits = useEffectiveWidth() >= FAB_LABEL_BREAKPOINT;
   const isFocused = useIsFocused();

@@ -74,9 +74,12 @@ export function TimePicker({ label, time, onPick, onClose }: Props): ReactNode {
   );
 }
 
+/** Below this effective width, the grid has three columns. */
+const SIX_COLUMN_BREAKPOINT = 260;
+
 function Grid({ label, options, value, onChange }: ChoiceProps<number>): ReactNode {
   const backgroundColor = useTheme().colors.secondaryContainer;
-  const width = useEffectiveWidth() < 260 ? '33.33%' : '16.666%';
+  const cellWidth = useEffectiveWidth() < SIX_COLUMN_BREAKPOINT ? '33.33%' : '16.666%';
   return (
     <Section title={label}>
       <Inline role="radiogroup" aria-label={label} style={styles.grid}>
@@ -87,7 +90,7 @@ function Grid({ label, options, value, onChange }: ChoiceProps<number>): ReactNo
             role="radio"
             aria-checked={option.value === value}
             onPress={() => onChange(option.value)}
-            style={[styles.cell, { width }, option.value === value && { backgroundColor }]}
+            style={[styles.cell, { width: cellWidth }, option.value === value && { backgroundColor }]}
           >
             <Text kind={option.value === value ? 'label' : 'small'} align="center">
               {option.label}

@@ -44,6 +44,7 @@ export async function seedLongContent(books: Books) {
     });
 
   logWork('2026-12-01');
+  // Overrides the ID generator, so that the invoice's ID is `long`.
   const { newId } = sample;
   sample.newId = () => 'long';
   sample.invoice(job, '2026-12-02', { timesheet: true, note });

@@ -1,6 +1,6 @@
 import { importTime } from '../../src/data/csv/importTime';
 import type { Books } from '../../src/data/store/books';
-import type { Names } from '../../src/domain/csv/names';
+import type { TargetNames } from '../../src/domain/csv/names';
 import type { OnProgress } from '../../src/domain/csv/progress';
 import { createFallbackNames } from '../../src/features/csv/importMessages';
 import type { Services } from '../../src/services/services';
@@ -10,7 +10,7 @@ import { parseText } from './timeParsing';
 interface Options {
   zone?: string;
   settledThrough?: string | null;
-  customNames?: Names;
+  customNames?: TargetNames;
   services?: Services;
   onProgress?: OnProgress;
 }

@@ -13,28 +13,27 @@ const getSqlValue = (record: Entry, column: Column): SqlValue =>
  * bound values until it commits, so they dominate an import's memory use.
  */
 export function insertEntries(transaction: Transaction, entries: Entry[]): void {
-  const [first] = entries;
-  if (!first) return;
-  if (!entries.every((record) => v.is(entry, record))) throw new Error('Invalid entry');
+  const [firstEntry] = entries;
+  if (!firstEntry) return;
+  const invalidIndex = entries.findIndex((record) => !v.is(entry, record));
+  if (invalidIndex >= 0) throw new Error(`entries[${invalidIndex}] does not match the entry schema`);
   const varyingColumns = columns.entries.filter(
     (column) =>
       column.name === 'id' ||
-      entries.some((record) => getSqlValue(record, column) !== getSqlValue(first, column)),
+      entries.some((record) => getSqlValue(record, column) !== getSqlValue(firstEntry, column)),
   );
   const constantColumns = columns.entries.filter((column) => !varyingColumns.includes(column));
   const columnNames = [...varyingColumns, ...constantColumns].map(({ name }) => name).join(', ');
   const selectList = ['*', ...constantColumns.map(() => '?')].join(', ');
   const rowPlaceholders = `(${placeholders(varyingColumns)})`;
   transaction.changed.add('entries');
-  for (const chunk of chunksOf(
-    entries,
-    Math.floor((MAX_SQL_VALUES - constantColumns.length) / varyingColumns.length),
-  )) {
+  const rowsPerStatement = Math.floor((MAX_SQL_VALUES - constantColumns.length) / varyingColumns.length);
+  const constantValues = constantColumns.map((column) => getSqlValue(firstEntry, column));
+  for (const chunk of chunksOf(entries, rowsPerStatement)) {
+    const rowValues = chunk.map((record) => varyingColumns.map((column) => getSqlValue(record, column)));
     transaction.statements.push([
       `insert into entries (${columnNames}) select ${selectList} from (values ${chunk.map(() => rowPlaceholders).join()})`,
-      constantColumns
-        .map((column) => getSqlValue(first, column))
-        .concat(...chunk.map((record) => varyingColumns.map((column) => getSqlValue(record, column)))),
+      constantValues.concat(...rowValues),
     ]);
   }
 }

@@ -1,5 +1,5 @@
 import type { Decimal, Minor } from '../../domain/money/exact';
-import { incomeOf, type Income } from '../../domain/money/income';
+import { calculateIncome, type Income } from '../../domain/money/income';
 import { convertIncome } from '../../domain/rates/convertedIncome';
 import { toDecimal } from '../../domain/rates/rate';
 import type { Payment } from '../../domain/records/payment';
@@ -31,7 +31,7 @@ export async function readConvertedPayments(reader: Reader, range: DateRange): P
   const currencies = [reportingCurrency, ...payments.map(({ currency }) => currency)];
   const rates = await readRateTable(reader, currencies, range);
   return payments.map((payment) => {
-    const income = incomeOf(payment);
+    const income = calculateIncome(payment);
     const converted = convertIncome(payment, income, reportingCurrency, rates);
     return {
       payment,

@@ -2,7 +2,7 @@ import type { PeriodWork } from '../../domain/insights/groups';
 import { incomeReport, netIn } from '../../domain/insights/incomeReport';
 import { comparedPeriod } from '../../domain/insights/periods';
 import type { Minor } from '../../domain/money/exact';
-import { incomeOf } from '../../domain/money/income';
+import { calculateIncome } from '../../domain/money/income';
 import { localAndMajorCurrencies } from '../../domain/rates/shownCurrencies';
 import { spanOfDates, type DateRange, type PlainDate } from '../../domain/time/calendar';
 import type { DeviceLocale } from '../../services/locale';
@@ -41,7 +41,7 @@ export async function readInsights(
     first: earlierRange.first,
     last: range.last,
   });
-  const earlierNets = earlier.map((payment) => ({ payment, ownNet: incomeOf(payment).net }));
+  const earlierNets = earlier.map((payment) => ({ payment, ownNet: calculateIncome(payment).net }));
   const before = netIn(currency, earlierNets, rates);
   return {
     range,

@@ -40,7 +40,7 @@ function prepareLinks(
   }
 }
 
-/** The client's next invoice starts from this one's choices, and the sequence carries on from its number. */
+/** Stores the options of `request` as the client's defaults, and advances the number sequence. */
 function prepareNextInvoiceDefaults(
   transaction: Transaction,
   { client, settings }: InvoiceSource,

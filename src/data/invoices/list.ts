@@ -1,8 +1,8 @@
-import { balanceOf, standingOf, type InvoiceBalance, type Standing } from '../../domain/invoicing/standing';
+import { balanceOf, getStanding, type InvoiceBalance, type Standing } from '../../domain/invoicing/standing';
 import type { Ledger } from '../../domain/payments/ledger';
 import type { Invoice, InvoiceDocument } from '../../domain/records/invoice';
 import type { PlainDate } from '../../domain/time/calendar';
-import { readLedger, ALLOCATED_AMOUNT_SQL } from '../billing/ledgers';
+import { ALLOCATED_AMOUNT_SQL, readLedger } from '../billing/ledgers';
 import type { SqlValue } from '../store/columns';
 import type { Reader } from '../store/reader';
 
@@ -51,7 +51,7 @@ async function readListed(
     const balance = balanceOf(invoice, { paid: settled - row.writtenOff, writtenOff: row.writtenOff });
     const copy: InvoiceDocument | null = document ? JSON.parse(document) : null;
     const names = copy && { clientName: copy.buyer.name, projectName: copy.projectName };
-    return { ...row, ...names, ...balance, standing: standingOf(invoice, balance, today) };
+    return { ...row, ...names, ...balance, standing: getStanding(invoice, balance, today) };
   });
 }
 

@@ -1,5 +1,5 @@
 import type { Money } from '../../domain/money/exact';
-import { incomeOf } from '../../domain/money/income';
+import { calculateIncome } from '../../domain/money/income';
 import { totalsByCurrency } from '../../domain/money/totals';
 import type { PlainDate } from '../../domain/time/calendar';
 import { readInvoiceList } from '../invoices/list';
@@ -24,7 +24,7 @@ export async function readLoss(reader: Reader, projectId: string): Promise<Loss>
     reader.count('invoices', `${own} and status != 'draft'`, [projectId]),
     reader.count('projects', 'where parentId = ?', [projectId]),
   ]);
-  const income = totalsByCurrency(payments, (payment) => incomeOf(payment).net);
+  const income = totalsByCurrency(payments, (payment) => calculateIncome(payment).net);
   return {
     counts: { entries, tasks, revisions, payments: payments.length },
     income,

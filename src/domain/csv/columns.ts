@@ -36,15 +36,15 @@ const headingsByField = {
   offset: 'utc offset',
 };
 
-export type Field = keyof typeof headingsByField;
-export const fields = Object.keys(headingsByField) as Field[];
+export type ImportField = keyof typeof headingsByField;
+export const importFields = Object.keys(headingsByField) as ImportField[];
 
 /** Each field's column index, or null if the file has no such column. */
-export type ColumnMap = Record<Field, number | null>;
+export type ColumnMap = Record<ImportField, number | null>;
 
 const normalizeHeading = (heading: string): string => normalizeText(heading).replace(/[^a-z0-9а-я]/g, '');
 
-const fieldAliases = fields.map((field) => ({
+const fieldAliases = importFields.map((field) => ({
   field,
   aliases: headingsByField[field].split(',').map(normalizeHeading),
 }));
@@ -64,7 +64,7 @@ export function matchColumns(header: readonly string[]): ColumnMap {
 }
 
 /** Maps `field` to the column at `index`, and unmaps the field that had that column before. */
-export function assignColumn(columns: ColumnMap, field: Field, index: number | null): ColumnMap {
-  const previousField = fields.find((other) => columns[other] === index) ?? field;
+export function assignColumn(columns: ColumnMap, field: ImportField, index: number | null): ColumnMap {
+  const previousField = importFields.find((other) => columns[other] === index) ?? field;
   return { ...columns, [previousField]: null, [field]: index };
 }

@@ -1,4 +1,4 @@
-import { fields, matchColumns, type ColumnMap } from './columns';
+import { importFields, matchColumns, type ColumnMap } from './columns';
 import { parseRowBatches, type CsvRow } from './csvRows';
 import type { FileError } from './importErrors';
 import { inferColumns } from './inferColumns';
@@ -17,7 +17,7 @@ export interface CsvTable {
 }
 
 /** The first rows of a file, split at one delimiter. */
-interface Candidate {
+interface DelimiterCandidate {
   delimiter: string;
   headerRow: CsvRow | undefined;
   dataRows: string[][];
@@ -37,13 +37,13 @@ const containsDate = (cells: string[]): boolean => cells.some((cell) => parseDat
 function scoreHeader({ cells }: CsvRow): number {
   if (containsDate(cells)) return 0;
   const columns = matchColumns(cells.filter((cell) => cell.length < MAX_HEADING_LENGTH));
-  const headingCount = fields.filter((field) => columns[field] !== null).length;
+  const headingCount = importFields.filter((field) => columns[field] !== null).length;
   if (headingCount < 2) return 0;
-  return columns.date !== null || columns.start !== null ? headingCount + fields.length : headingCount;
+  return columns.date !== null || columns.start !== null ? headingCount + importFields.length : headingCount;
 }
 
 /** The header is the row with the highest score or, if all score 0, the row above the first date. */
-function createCandidate(text: string, delimiter: string): Candidate {
+function createCandidate(text: string, delimiter: string): DelimiterCandidate {
   const [firstBatch = []] = parseRowBatches(text, delimiter);
   const rows = firstBatch.filter(({ cells }) => cells.filter(Boolean).length > 1);
   const scores = rows.map(scoreHeader);
@@ -62,7 +62,7 @@ function createCandidate(text: string, delimiter: string): Candidate {
 }
 
 /** Sorts the best candidate first. */
-function compareCandidates(a: Candidate, b: Candidate): number {
+function compareCandidates(a: DelimiterCandidate, b: DelimiterCandidate): number {
   return (
     b.headerScore - a.headerScore || Number(b.hasDates) - Number(a.hasDates) || b.columnCount - a.columnCount
   );
@@ -80,7 +80,7 @@ export function detectTable(content: string): CsvTable | FileError {
   // UTF-16 text and XLSX workbooks have NUL bytes near their start.
   if (text.slice(0, 16).includes('\0')) return { error: 'notUtf8' };
 
-  // Papa's delimiter detection reads only the first rows, where a title or a decimal comma misleads it.
+  // Papa's delimiter detection reads only the first rows, where a title or a decimal comma gives a wrong result.
   const prefix = text.slice(0, DETECTION_LENGTH);
   const [best] = DELIMITERS.map((delimiter) => createCandidate(prefix, delimiter)).sort(compareCandidates);
   if (!best?.columnCount) return { error: 'notATable' };

@@ -1,5 +1,5 @@
 import { memoize } from '../memoize';
-import { fields, type ColumnMap, type Field } from './columns';
+import { importFields, type ColumnMap, type ImportField } from './columns';
 import { parseRowBatches, type CsvRow } from './csvRows';
 import type { CsvTable } from './csvTable';
 import { unescapeFormula } from './formatCsv';
@@ -9,7 +9,7 @@ import type { OnProgress } from './progress';
 import { isTotalLabel } from './totalRows';
 import { createYearAssigner, parseYearlessDate, PLACEHOLDER_YEAR } from './yearlessDates';
 
-type FieldCells = Record<Field, string>;
+type FieldCells = Record<ImportField, string>;
 
 /** A data row that has a date, with its start and end parsed. */
 export interface DatedRow {
@@ -35,11 +35,11 @@ function countLines(text: string): number {
   return lineCount;
 }
 
-const emptyCells = Object.fromEntries(fields.map((field) => [field, ''])) as FieldCells;
+const emptyCells = Object.fromEntries(importFields.map((field) => [field, ''])) as FieldCells;
 
 function mapCellsToFields(row: string[], columns: ColumnMap): FieldCells {
   const cells = { ...emptyCells };
-  for (const field of fields) {
+  for (const field of importFields) {
     const index = columns[field];
     const cell = index === null ? '' : (row[index] ?? '');
     cells[field] = cell === '-' ? '' : unescapeFormula(cell);

@@ -2,12 +2,12 @@ import { groupBy } from '../collections';
 import { memoize } from '../memoize';
 import type { Entry } from '../records/work';
 import type { Instant } from '../time/calendar';
-import { normalizeName, type FallbackNames, type Names } from './names';
+import { normalizeName, type FallbackNames, type TargetNames } from './names';
 import type { ParsedEntry } from './parsedEntries';
 import { forEachBatch, type OnProgress } from './progress';
 
 /** An entry in the database, with the names of its client and project. */
-export type ExistingEntry = Pick<Entry, 'startedAt' | 'endedAt' | 'importKey'> & Names;
+export type ExistingEntry = Pick<Entry, 'startedAt' | 'endedAt' | 'importKey'> & TargetNames;
 
 export interface KeyedEntry {
   entry: ParsedEntry;
@@ -26,7 +26,7 @@ function hashText(text: string): string {
  * A key holds the start, duration and project, then `/` and the client if there is one. The task and note are
  * included only for rows without a time of day, so editing a timed row's note does not make it a new entry.
  */
-function createImportKeyBuilder(customNames: Names): (entry: ParsedEntry) => string {
+function createImportKeyBuilder(customNames: TargetNames): (entry: ParsedEntry) => string {
   const hashName = memoize((name: string) => hashText(normalizeName(name)));
   return ({ row: { interval, client, project, task, note }, partIndex }) => {
     const textHash = interval.start === null ? hashText(normalizeName(`${task}|${note}`)) : '';
@@ -56,7 +56,7 @@ export async function filterNewEntries(
   {
     fallbackNames,
     resolveNames,
-  }: { fallbackNames: FallbackNames; resolveNames: (entry: ParsedEntry) => Names },
+  }: { fallbackNames: FallbackNames; resolveNames: (entry: ParsedEntry) => TargetNames },
   onProgress?: OnProgress,
 ): Promise<KeyedEntry[]> {
   const buildImportKey = createImportKeyBuilder(fallbackNames.custom);

@@ -74,9 +74,9 @@ export function createDurationUnitDetector(
       const threshold = Number.isInteger(duration.unitless) ? 15 : 24;
       if (duration.unitless >= threshold) ambiguity ??= { line, value: cells.duration };
       if (start.time === null || end.time === null) return;
-      const elapsed = (end.time - start.time + DAY_SECONDS) % DAY_SECONDS;
+      const elapsedSeconds = (end.time - start.time + DAY_SECONDS) % DAY_SECONDS;
       const matchingUnit = durationUnits.find(
-        (unit) => Math.abs(convertToSeconds(duration, unit) - elapsed) < elapsed / 4,
+        (unit) => Math.abs(convertToSeconds(duration, unit) - elapsedSeconds) < elapsedSeconds / 4,
       );
       if (matchingUnit) matchingUnits.add(matchingUnit);
     },

@@ -1,7 +1,7 @@
 export const MAX_FILE_MEGABYTES = 50;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1_000_000;
 export const MAX_ROWS = 500_000;
-/** Other trackers let a forgotten timer reach 999 hours. */
+/** Other trackers export durations of up to 999 hours. */
 export const MAX_ROW_HOURS = 1000;
 
 /** An error that prevents the import of the whole file. */

@@ -4,7 +4,7 @@ import type { Client } from '../records/client';
 import type { Project } from '../records/project';
 import type { DateRange } from '../time/calendar';
 import { filterNewEntries, type ExistingEntry, type KeyedEntry } from './deduplicate';
-import { normalizeName, type FallbackNames, type Names } from './names';
+import { normalizeName, type FallbackNames, type TargetNames } from './names';
 import type { ParsedEntry } from './parsedEntries';
 import type { OnProgress } from './progress';
 
@@ -17,7 +17,7 @@ interface ExistingData {
 }
 
 /** The client and project that rows are imported into. The import creates those that do not exist. */
-interface ImportTarget extends Names {
+interface ImportTarget extends TargetNames {
   existingClient: Client | undefined;
   existingProject: Project | undefined;
 }
@@ -49,7 +49,7 @@ function createTargetResolver(
   const getClientName = ({ clientId }: Project): string => clientsById.get(clientId)?.name ?? '';
   const targetsByKey = new Map<string, ImportTarget>();
 
-  function resolveTarget(rowNames: Names): ImportTarget {
+  function resolveTarget(rowNames: TargetNames): ImportTarget {
     const explicitProject = rowNames.project || custom.project;
     const project = explicitProject || defaults.project;
     const candidates = projectsByName.get(normalizeName(project)) ?? [];
@@ -100,8 +100,12 @@ export async function planImport(
   onProgress?: OnProgress,
 ): Promise<ImportPlan> {
   const resolveTarget = createTargetResolver(existing, fallbackNames);
-  const naming = { fallbackNames, resolveNames: resolveTarget };
-  const newEntries = await filterNewEntries(entries, existing.entries, naming, onProgress);
+  const newEntries = await filterNewEntries(
+    entries,
+    existing.entries,
+    { fallbackNames, resolveNames: resolveTarget },
+    onProgress,
+  );
   const projects = [...groupBy(newEntries, ({ entry }) => resolveTarget(entry))]
     .map(([target, targetEntries]) => planProject(target, targetEntries, existing.reportingCurrency))
     .sort((a, b) => b.seconds - a.seconds);

@@ -50,19 +50,21 @@ export function createImportRecords(plan: ImportPlan, context: RecordContext): I
     return client;
   }
 
-  function addProject(planned: PlannedProject): Project {
+  function addProject(plannedProject: PlannedProject): Project {
     const client =
-      planned.existingClient ?? newClientsByName.get(normalizeName(planned.client)) ?? addClient(planned);
+      plannedProject.existingClient ??
+      newClientsByName.get(normalizeName(plannedProject.client)) ??
+      addClient(plannedProject);
     const project: Project = {
       ...projectDefaults,
       id: newId(),
       clientId: client.id,
-      name: planned.project,
+      name: plannedProject.project,
       color: context.existingProjectCount + records.projects.length,
       billingModel: 'hourly',
-      currency: planned.currency,
-      hourlyRates: deriveHourlyRates(planned, settledThrough),
-      startDate: planned.entries[0]?.entry.date ?? today,
+      currency: plannedProject.currency,
+      hourlyRates: deriveHourlyRates(plannedProject, settledThrough),
+      startDate: plannedProject.entries[0]?.entry.date ?? today,
       settledThrough,
       createdAt: now,
     };
@@ -89,9 +91,9 @@ export function createImportRecords(plan: ImportPlan, context: RecordContext): I
     return idsByTitle;
   }
 
-  for (const planned of plan.projects) {
-    const projectId = (planned.existingProject ?? addProject(planned)).id;
-    const taskIdsByTitle = addTasks(projectId, planned);
+  for (const plannedProject of plan.projects) {
+    const projectId = (plannedProject.existingProject ?? addProject(plannedProject)).id;
+    const taskIdsByTitle = addTasks(projectId, plannedProject);
     const createEntry = ({ entry, importKey }: KeyedEntry): Entry => ({
       id: newId(),
       projectId,
@@ -105,7 +107,7 @@ export function createImportRecords(plan: ImportPlan, context: RecordContext): I
       importId,
       importKey,
     });
-    for (const batch of chunksOf(planned.entries, BATCH_SIZE)) {
+    for (const batch of chunksOf(plannedProject.entries, BATCH_SIZE)) {
       records.entryBatches.push(() => batch.map(createEntry));
     }
   }

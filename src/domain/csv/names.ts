@@ -1,14 +1,15 @@
 import { fold } from '../search';
 
-export interface Names {
+/** The client and project that a row is imported into. */
+export interface TargetNames {
   client: string;
   project: string;
 }
 
 /** The names for rows without a client or project. An empty `custom` name falls back to `defaults`. */
 export interface FallbackNames {
-  custom: Names;
-  defaults: Names;
+  custom: TargetNames;
+  defaults: TargetNames;
 }
 
 /** Two names match if their normalized forms are equal: case, accents and repeated spaces are ignored. */

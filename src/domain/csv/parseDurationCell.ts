@@ -29,12 +29,13 @@ function parseSeconds(text: string): number | null {
   // `02:00:00 am`: a spreadsheet has formatted the duration as a time of day.
   if (/:.*[ap]m$/.test(text)) return parseTime(text);
 
-  // `1:5:3` or `18:25 min`.
-  const [, hours = 0, minutes, seconds] =
-    /^(\d+):([0-5]?\d):([0-5]?\d)(?:[.,]\d+)?(?: ?h)?$/.exec(text) ??
-    /^()(\d+):([0-5]\d) ?min$/.exec(text) ??
-    [];
+  // `1:5:3`.
+  const [, hours, minutes, seconds] = /^(\d+):([0-5]?\d):([0-5]?\d)(?:[.,]\d+)?(?: ?h)?$/.exec(text) ?? [];
   if (seconds) return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
+
+  // `18:25 min`.
+  const [, totalMinutes, remainingSeconds] = /^(\d+):([0-5]\d) ?min$/.exec(text) ?? [];
+  if (remainingSeconds) return Number(totalMinutes) * 60 + Number(remainingSeconds);
 
   // `45 sec` or `1h 2m 3s`.
   const [, prefix = '0', trailingSeconds] = /^(?:(.*[a-z]) ?)?(\d+) ?s(?:ec(?:ond)?s?)?$/.exec(text) ?? [];

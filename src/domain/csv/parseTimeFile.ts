@@ -1,7 +1,7 @@
 import { sumOf } from '../collections';
 import { memoize } from '../memoize';
 import { createZoneConverter, type ZoneConverter } from '../time/zoneConverter';
-import type { ColumnMap, Field } from './columns';
+import type { ColumnMap, ImportField } from './columns';
 import type { CsvTable } from './csvTable';
 import { forEachDatedRow, type DatedRow } from './datedRows';
 import {
@@ -66,9 +66,10 @@ const incompleteResult: ParseResult = {
 };
 
 function findMissingFields({ sampleValues }: CsvTable, columns: ColumnMap): RequiredField[] {
-  const isMapped = (field: Field): boolean => columns[field] !== null;
-  const getSample = (field: Field): string => sampleValues[columns[field] ?? -1] ?? '';
-  const containsTime = (field: Field): boolean => typeof parseDateTime(getSample(field))?.time === 'number';
+  const isMapped = (field: ImportField): boolean => columns[field] !== null;
+  const getSample = (field: ImportField): string => sampleValues[columns[field] ?? -1] ?? '';
+  const containsTime = (field: ImportField): boolean =>
+    typeof parseDateTime(getSample(field))?.time === 'number';
   const hasDate = isMapped('date') || parseDateTime(getSample('start'))?.date;
   const hasStart = isMapped('start') || containsTime('date');
   const hasEnd = isMapped('end') || containsTime('endDate') || splitTimeRange(getSample('start'));
@@ -90,7 +91,7 @@ async function parseRows(
   converter: ZoneConverter,
   onProgress: OnProgress,
 ): Promise<{ rows: ParsedRow[]; skipped: SkippedRow[]; ambiguities: Ambiguities } | FileError> {
-  const getHeading = (field: Field): string => table.header[options.columns[field] ?? -1] ?? '';
+  const getHeading = (field: ImportField): string => table.header[options.columns[field] ?? -1] ?? '';
   const headingUnit = parseHeadingUnit(getHeading('duration'));
   const context: IntervalContext = {
     dateOrder: options.dateOrder ?? 'dayFirst',

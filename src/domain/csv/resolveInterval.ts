@@ -100,19 +100,19 @@ export function resolveInterval(row: DatedRow, context: IntervalContext): RowInt
   const date = row.start.date?.[context.dateOrder];
   if (!date) return createSkippedRow(line, 'invalidDate', cells.date || cells.start);
   const { start, end, startKey, isPmAssumed } = resolveEndpoints(row, date, context);
-  const elapsed = start === null || end === null ? null : (end - start) / 1000;
+  const elapsedSeconds = start === null || end === null ? null : (end - start) / 1000;
   const duration = context.parseDuration(cells.duration);
 
   let seconds: number;
   if (duration) {
     seconds = convertToSeconds(duration, context.durationUnit);
     const tolerance = 'unitless' in duration ? roundingTolerance[context.durationUnit] : 0;
-    if (elapsed && Math.abs(elapsed - seconds) <= tolerance) seconds = elapsed;
+    if (elapsedSeconds && Math.abs(elapsedSeconds - seconds) <= tolerance) seconds = elapsedSeconds;
   } else {
-    if (elapsed === null) return diagnoseMissingDuration(row);
+    if (elapsedSeconds === null) return diagnoseMissingDuration(row);
     const breakSeconds = parseBreakSeconds(cells.break, context);
     if (breakSeconds === null) return createSkippedRow(line, 'invalidDuration', cells.break);
-    seconds = elapsed - breakSeconds;
+    seconds = elapsedSeconds - breakSeconds;
   }
 
   if (seconds === 0) return createSkippedRow(line, 'zeroDuration');

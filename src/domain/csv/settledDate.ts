@@ -19,11 +19,11 @@ export function limitSettledDate(
   // A fixed price also covers the imported hours, so payments of any date count towards it.
   if (project.billingModel === 'fixed') return null;
   // Before the first import, an overpayment is assumed to be for the imported work. After it, it is an advance.
-  const owed = project.settledThrough ? owedOn(ledger) : Math.max(0, owedOn(ledger));
+  const maxOwedAmount = project.settledThrough ? owedOn(ledger) : Math.max(0, owedOn(ledger));
   const firstRequiredPaymentDate = [...new Set(ledger.payments.map(({ receivedOn }) => receivedOn))]
     .filter((date) => !isSettledElsewhere(date, project.settledThrough) && date <= requestedDate)
     .sort()
-    .find((date) => owedOn({ ...ledger, settledThrough: date }) > owed);
+    .find((date) => owedOn({ ...ledger, settledThrough: date }) > maxOwedAmount);
   const firstBilledDate = project.billingModel === 'retainer' ? project.startDate : firstUnsettledDate;
 
   let settledThrough = requestedDate;

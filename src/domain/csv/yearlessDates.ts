@@ -1,7 +1,7 @@
 import { isPlainDate, type PlainDate } from '../time/calendar';
 import { parseDateTime, type DateCandidates } from './parseDateTime';
 
-/** Stands in for an unknown year. It is a leap year, so that 29 February is valid. */
+/** The year of a date that has none. It is a leap year, so that 29 February is valid. */
 export const PLACEHOLDER_YEAR = 2000;
 
 /** Consecutive rows at least this many months apart, such as December and January, are in adjacent years. */

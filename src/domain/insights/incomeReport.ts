@@ -1,6 +1,6 @@
 import { groupBy, sumOf } from '../collections';
 import type { Minor, Money } from '../money/exact';
-import { incomeOf, type Income } from '../money/income';
+import { calculateIncome, type Income } from '../money/income';
 import { convertIncome, rateFor, type RatedPayment } from '../rates/convertedIncome';
 import { convert } from '../rates/rate';
 import type { RateTable } from '../rates/rateTable';
@@ -51,7 +51,7 @@ export interface IncomeReport {
 function leftOutOf(payments: readonly ReportedPayment[]): LeftOut[] {
   return [...groupBy(payments, ({ currency }) => currency)].map(([currency, same]) => ({
     currency,
-    amount: sumOf(same, (payment) => incomeOf(payment).gross),
+    amount: sumOf(same, (payment) => calculateIncome(payment).gross),
     count: same.length,
     firstDate: (same[0] as ReportedPayment).receivedOn,
     projectIds: same.map(({ projectId }) => projectId),
@@ -98,7 +98,7 @@ export function incomeReport(
   const unrated: ReportedPayment[] = [];
   const ownRateDates: PlainDate[] = [];
   for (const payment of payments) {
-    const income = incomeOf(payment);
+    const income = calculateIncome(payment);
     const converted = convertIncome(payment, income, reportingCurrency, rates);
     if (!converted) {
       unrated.push(payment);

@@ -19,7 +19,7 @@ export function balanceOf(invoice: Header, settled: Omit<InvoiceBalance, 'due'>)
   return { paid, writtenOff, due: invoice.status === 'void' ? 0 : invoice.total - paid - writtenOff };
 }
 
-export function standingOf(
+export function getStanding(
   invoice: Header,
   { paid, writtenOff, due }: InvoiceBalance,
   today: PlainDate,

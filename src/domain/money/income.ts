@@ -10,7 +10,7 @@ export interface Income {
 }
 
 /** A refund counts against income, and a write-off is no income at all. */
-export function incomeOf(payment: Pick<Payment, 'kind' | 'amount' | 'tax' | 'commission'>): Income {
+export function calculateIncome(payment: Pick<Payment, 'kind' | 'amount' | 'tax' | 'commission'>): Income {
   if (payment.kind === 'writeOff') return { gross: 0, tax: 0, commission: 0, net: 0 };
   const { amount, tax, commission } = payment;
   const net = amount - tax - commission;

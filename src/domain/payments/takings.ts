@@ -1,6 +1,6 @@
 import { sumOf } from '../collections';
 import { scale, type Minor } from '../money/exact';
-import { incomeOf } from '../money/income';
+import { calculateIncome } from '../money/income';
 import { getAmountDue, owedOn, purposeOf, receivedFor, type Ledger, type Receivable } from './ledger';
 
 /** What a project has brought in, in its own currency. */
@@ -22,7 +22,7 @@ export function takingsOf(ledgers: readonly Ledger[]): Takings {
       const commission = scale(payment.commission, amount, payment.amount);
       return {
         purpose: purposeOf(ledger, payment),
-        ...incomeOf({ kind: payment.kind, amount, tax: payment.settlesTax, commission }),
+        ...calculateIncome({ kind: payment.kind, amount, tax: payment.settlesTax, commission }),
       };
     }),
   );

@@ -25,7 +25,7 @@ export function AmbiguityPrompts({ preview: { parsed, options }, onChange }: Pre
   return (
     <>
       {yearlessDate && (
-        <Prompt
+        <AmbiguityPrompt
           label={t('csv.import.year.question')}
           cause={t('csv.import.year.cause', { ...yearlessDate })}
           options={recentYears.map((value) => ({ value, label: String(value) }))}
@@ -34,7 +34,7 @@ export function AmbiguityPrompts({ preview: { parsed, options }, onChange }: Pre
         />
       )}
       {ambiguousDate && (
-        <Prompt
+        <AmbiguityPrompt
           label={t('csv.import.dateOrder.question')}
           cause={t('csv.import.dateOrder.cause', { line: ambiguousDate.line, value: ambiguousDate.value })}
           options={dateOrders
@@ -51,7 +51,7 @@ export function AmbiguityPrompts({ preview: { parsed, options }, onChange }: Pre
         />
       )}
       {ambiguousDuration && (
-        <Prompt
+        <AmbiguityPrompt
           label={t('csv.import.durationUnit.question')}
           cause={t('csv.import.durationUnit.cause', { ...ambiguousDuration })}
           options={selectableUnits.map((value) => ({ value, label: t(`csv.import.durationUnit.${value}`) }))}
@@ -63,7 +63,7 @@ export function AmbiguityPrompts({ preview: { parsed, options }, onChange }: Pre
   );
 }
 
-function Prompt<Value>({ cause, ...choice }: ChoiceProps<Value> & { cause: string }): ReactNode {
+function AmbiguityPrompt<Value>({ cause, ...choice }: ChoiceProps<Value> & { cause: string }): ReactNode {
   return (
     <Card>
       <Text kind="strong">{choice.label}</Text>

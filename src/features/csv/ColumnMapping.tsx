@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { assignColumn, fields, type Field } from '../../domain/csv/columns';
+import { assignColumn, importFields, type ImportField } from '../../domain/csv/columns';
 import { t } from '../../i18n/text';
 import { PickBox } from '../../ui/form/boxes';
 import { PickerField } from '../../ui/form/pickedFields';
@@ -24,8 +24,8 @@ export function ColumnMapping({ preview, onChange }: PreviewProps): ReactNode {
       detail: sampleValues[index],
     })),
   ];
-  const mappedCount = fields.filter((field) => columns[field] !== null).length;
-  const isMissing = (field: Field): boolean => missingFields.some((missing) => missing === field);
+  const mappedCount = importFields.filter((field) => columns[field] !== null).length;
+  const isMissing = (field: ImportField): boolean => missingFields.some((missing) => missing === field);
   return (
     <>
       {missingFields.length > 0 && <Notice text={formatMissingFields(missingFields)} />}
@@ -37,7 +37,7 @@ export function ColumnMapping({ preview, onChange }: PreviewProps): ReactNode {
       />
       {isExpanded && (
         <Columns>
-          {fields.map((field) => (
+          {importFields.map((field) => (
             <PickerField
               key={field}
               control={control}

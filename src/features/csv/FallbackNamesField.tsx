@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import type { Names } from '../../domain/csv/names';
+import type { TargetNames } from '../../domain/csv/names';
 import { MAX_LINE_LENGTH } from '../../domain/records/fields';
 import { t } from '../../i18n/text';
 import { Button } from '../../ui/Button';
@@ -11,7 +11,7 @@ import type { PreviewProps } from './previewProps';
 /** Edits the client and project for rows that omit them, as in a timesheet for a single client. */
 export function FallbackNamesField({ preview: { parsed, options }, onChange }: PreviewProps): ReactNode {
   const { custom, defaults } = options.fallbackNames;
-  const [draft, setDraft] = useState<Names | null>(null);
+  const [draft, setDraft] = useState<TargetNames | null>(null);
   const omittedFields = useMemo(
     () => (['client', 'project'] as const).filter((field) => parsed.entries.some(({ row }) => !row[field])),
     [parsed],
@@ -20,7 +20,7 @@ export function FallbackNamesField({ preview: { parsed, options }, onChange }: P
   if (!firstField) return null;
   const label = t(`csv.import.fallback.label.${omittedFields.length > 1 ? 'both' : firstField}`);
 
-  function applyNames({ client, project }: Names): void {
+  function applyNames({ client, project }: TargetNames): void {
     setDraft(null);
     onChange({ fallbackNames: { defaults, custom: { client: client.trim(), project: project.trim() } } });
   }

@@ -18,7 +18,7 @@ import { PastImports } from './PastImports';
 import { PreviewScreen } from './PreviewScreen';
 import { useCountParams } from './useCountParams';
 
-type State =
+type ImportState =
   | { status: 'idle' }
   | { status: 'rejected'; fileName: string; error: FileError }
   | { status: 'preview'; fileName: string; preview: ImportPreview }
@@ -31,7 +31,7 @@ export function ImportScreen(): ReactNode {
   const getCountParams = useCountParams();
   const { run } = useAction();
   const { start, progress } = useLongWork();
-  const [state, setState] = useState<State>({ status: 'idle' });
+  const [state, setState] = useState<ImportState>({ status: 'idle' });
   const resetState = (): void => setState({ status: 'idle' });
 
   // A back action closes the preview instead of the screen.

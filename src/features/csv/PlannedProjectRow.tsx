@@ -9,21 +9,21 @@ import { Row } from '../../ui/Row';
 import { useCountParams } from './useCountParams';
 
 interface Props {
-  planned: PlannedProject;
+  plannedProject: PlannedProject;
   settledThrough: PlainDate | null;
 }
 
-export function PlannedProjectRow({ planned, settledThrough }: Props): ReactNode {
-  const { client, project, existingClient, existingProject, currency, seconds, entries } = planned;
+export function PlannedProjectRow({ plannedProject, settledThrough }: Props): ReactNode {
+  const { client, project, existingClient, existingProject, currency, seconds, entries } = plannedProject;
   const { format } = useDevice();
   const getCountParams = useCountParams();
   const statusText = useMemo(() => {
     if (existingProject) return t('csv.import.projects.matched');
-    const rate = deriveHourlyRates(planned, settledThrough).pop()?.rate;
+    const rate = deriveHourlyRates(plannedProject, settledThrough).pop()?.rate;
     return rate
       ? t('csv.import.projects.newAtRate', { rate: format.money(rate, currency) })
       : t('csv.import.projects.newWithoutRate');
-  }, [planned, existingProject, currency, settledThrough, format]);
+  }, [plannedProject, existingProject, currency, settledThrough, format]);
   return (
     <Row
       title={project}

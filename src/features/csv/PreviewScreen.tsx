@@ -25,9 +25,9 @@ interface Props extends PreviewProps {
 }
 
 /** A string is a section heading. */
-type Item = string | PlannedProject | SkippedRow;
+type PreviewItem = string | PlannedProject | SkippedRow;
 
-const createSection = (heading: string, items: Item[]): Item[] =>
+const createSection = (heading: string, items: PreviewItem[]): PreviewItem[] =>
   items.length > 0 ? [heading, ...items] : [];
 
 export function PreviewScreen({ fileName, onImport, ...props }: Props): ReactNode {
@@ -91,7 +91,7 @@ export function PreviewScreen({ fileName, onImport, ...props }: Props): ReactNod
                   subtitle={formatSkipReason(item)}
                 />
               ) : (
-                <PlannedProjectRow planned={item} settledThrough={settledThrough} />
+                <PlannedProjectRow plannedProject={item} settledThrough={settledThrough} />
               )}
             </CardSlice>
           )

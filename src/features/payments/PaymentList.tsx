@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { incomeOf } from '../../domain/money/income';
+import { calculateIncome } from '../../domain/money/income';
 import type { Ledger } from '../../domain/payments/ledger';
 import type { Payment } from '../../domain/records/payment';
 import { t } from '../../i18n/text';
@@ -36,7 +36,7 @@ function PaymentRow({ payment, ledger }: { payment: Payment; ledger: Ledger }): 
   const navigation = useAppNavigation();
   const { format } = useDevice();
   const { id, projectId, kind, currency } = payment;
-  const { gross, net } = incomeOf(payment);
+  const { gross, net } = calculateIncome(payment);
   const numbers = ledger.shares
     .filter(({ paymentId }) => paymentId === id)
     .map(({ invoiceId }) => ledger.invoices.find((invoice) => invoice.id === invoiceId)?.number);

@@ -35,7 +35,7 @@ export function ProjectsScreen(): ReactNode {
     icon: 'plus',
     onPress: () => navigation.navigate('ProjectForm', {}),
   } as const;
-  const invoices = (
+  const invoicesButton = (
     <CollapsibleButton
       emphasis="low"
       labelBreakpoint={270}
@@ -50,7 +50,7 @@ export function ProjectsScreen(): ReactNode {
     const addClient = { ...add, label: t('clients.add'), onPress: () => setSheet('newClient') };
     const state = clients.length > 0 ? 'empty' : 'noClients';
     return (
-      <Screen kind="tab" title={title} actions={invoices}>
+      <Screen kind="tab" title={title} actions={invoicesButton}>
         <EmptyState
           icon="briefcase-outline"
           title={t('projects.list.none')}
@@ -105,7 +105,7 @@ export function ProjectsScreen(): ReactNode {
       actions={
         <>
           {search.button}
-          {invoices}
+          {invoicesButton}
         </>
       }
       pinned={search.box || filters}

@@ -23,10 +23,13 @@ export function usePeriodUsage(
   const timeText = hoursAndMinutes(seconds);
   if (!includedSeconds) return { timeText, allowanceText: '', exceedsAllowance: false };
 
-  const time = hoursAndMinutes(includedSeconds);
+  const includedTime = hoursAndMinutes(includedSeconds);
   const exceedsAllowance = seconds > includedSeconds;
   const allowanceText = exceedsAllowance
-    ? t('projects.overview.overIncluded', { over: hoursAndMinutes(seconds - includedSeconds), time })
-    : t('projects.overview.ofIncluded', { time });
+    ? t('projects.overview.overIncluded', {
+        over: hoursAndMinutes(seconds - includedSeconds),
+        time: includedTime,
+      })
+    : t('projects.overview.ofIncluded', { time: includedTime });
   return { timeText, allowanceText, exceedsAllowance };
 }

@@ -27,13 +27,13 @@ export function useProjectActions(): (project: Project) => (Action | false)[] {
 
   async function askToDelete(project: Project): Promise<void> {
     const { counts, income, keptInvoices, subProjects } = await readLoss(books, project.id);
-    const list = (['entries', 'tasks', 'revisions', 'payments'] as const)
+    const countLabels = (['entries', 'tasks', 'revisions', 'payments'] as const)
       .filter((kind) => counts[kind] > 0)
       .map((kind) => t(`projects.deleting.${kind}`, { count: counts[kind] }));
     const canArchive = project.status !== 'archived';
     const sentences = [
-      list.length > 0
-        ? t('projects.deleting.counts', { list: list.join(', ') })
+      countLabels.length > 0
+        ? t('projects.deleting.counts', { list: countLabels.join(', ') })
         : t('projects.deleting.empty'),
       income.length > 0 && t('projects.deleting.income', { amount: format.moneys(income) }),
       keptInvoices > 0 && t('projects.deleting.invoices'),

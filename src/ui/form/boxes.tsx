@@ -84,7 +84,7 @@ export function InputBox({
   const [focused, setFocused] = useState(false);
   const focus = (): void => inputRef.current?.focus();
   useImperativeHandle(focusRef, () => ({ focus }));
-  const unit = suffix ? (
+  const suffixText = suffix ? (
     <Text kind="caption" tone="quiet" style={styles.suffix}>
       {suffix}
     </Text>
@@ -98,7 +98,7 @@ export function InputBox({
           <Text kind="caption" tone={error ? 'error' : 'quiet'} aria-hidden>
             {label}
           </Text>
-          {isLongValue && unit}
+          {isLongValue && suffixText}
         </Inline>
         <View style={styles.line}>
           <TextInput
@@ -127,7 +127,7 @@ export function InputBox({
             ]}
             {...input}
           />
-          {!isLongValue && unit}
+          {!isLongValue && suffixText}
         </View>
       </Pressable>
     </Box>

@@ -17,7 +17,7 @@ const roundingOptions = timeLayout.entries.rounding.options.map((value) => ({
 export function LayoutOptions({ form, source, composition: { invoice } }: BuilderProps): ReactNode {
   const { control, getValues } = form;
   const hasTime = source.entries.length > 0;
-  // Options remembered from the last invoice are shown outside More options, so that they never apply unseen.
+  // Non-default options from the client's last invoice are rendered outside `MoreOptions`, so that they are visible.
   const [hasCustomLayout] = useState(() => getValues('rounding') !== 'exact' || getValues('timesheet'));
   const proposedOn = (date: PlainDate): string => proposeNumber(source.settings, date, source.takenNumbers);
 

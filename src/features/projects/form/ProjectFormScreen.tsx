@@ -13,7 +13,7 @@ import { BillingFields } from './BillingFields';
 import { ClientField } from './ClientField';
 import { FurtherFields } from './FurtherFields';
 import { PlatformFields } from './PlatformFields';
-import { projectFrom, getInitialValues, type ProjectValues } from './projectValues';
+import { getInitialValues, projectFrom, type ProjectValues } from './projectValues';
 
 export function ProjectFormScreen({ route }: RouteProps<'ProjectForm'>): ReactNode {
   const start = useFirst(readProjectStart, route.params, useDevice().today);
