@@ -59,10 +59,16 @@ describe('a late payment for imported work', () => {
     return project;
   }
 
-  test('is income, and does not reduce the outstanding amount', async () => {
+  test('is income', async () => {
     const { figures } = await createLatePayment();
 
-    expect(await figures()).toMatchObject({ net: 470_000, paid: 0, outstanding: 4000 });
+    expect(await figures()).toMatchObject({ net: 470_000 });
+  });
+
+  test('does not reduce the outstanding amount', async () => {
+    const { figures } = await createLatePayment();
+
+    expect(await figures()).toMatchObject({ paid: 0, outstanding: 4000 });
   });
 
   test('is not applied to the next invoice', async () => {

@@ -73,59 +73,101 @@ test('pagination writes each of many entries with the same start once', async ()
   expect(data.map(({ Note }) => Note)).toEqual(entries.map(({ note }) => note));
 });
 
-test('a payment row has its signed amounts and its converted net', async () => {
-  const euros = { currency: 'EUR', receivedOn: '2027-01-04' };
-  const books = await booksWith({
-    ...parentRecords,
-    manualRates: [{ id: 'rate', base: 'EUR', quote: 'USD', rate: '1.25', date: '2027-01-02' }],
-    invoices: [anInvoice({ id: 'invoice', number: 'A-1' })],
-    allocations: [{ id: 'share', projectId: 'project', paymentId: 'first', invoiceId: 'invoice', amount: 1 }],
-    payments: [
-      aPayment({ ...euros, id: 'first', amount: 11_900, tax: 1900, commission: 2000 }),
-      aPayment({
-        ...euros,
-        kind: 'refund',
-        refundOf: 'first',
-        amount: 1190,
-        tax: 190,
-        commission: 200,
-        note: '-10%',
-      }),
-      aPayment({ kind: 'tip', amount: 500 }),
-      aPayment({ currency: 'TND', amount: 12_345 }),
-      aPayment({ kind: 'writeOff' }),
-    ],
+describe('payments', () => {
+  async function exportPayments() {
+    const euros = { currency: 'EUR', receivedOn: '2027-01-04' };
+    const books = await booksWith({
+      ...parentRecords,
+      manualRates: [{ id: 'rate', base: 'EUR', quote: 'USD', rate: '1.25', date: '2027-01-02' }],
+      invoices: [anInvoice({ id: 'invoice', number: 'A-1' })],
+      allocations: [
+        { id: 'share', projectId: 'project', paymentId: 'first', invoiceId: 'invoice', amount: 1 },
+      ],
+      payments: [
+        aPayment({ ...euros, id: 'first', amount: 11_900, tax: 1900, commission: 2000 }),
+        aPayment({
+          ...euros,
+          kind: 'refund',
+          refundOf: 'first',
+          amount: 1190,
+          tax: 190,
+          commission: 200,
+          note: '-10%',
+        }),
+        aPayment({ kind: 'tip', amount: 500 }),
+        aPayment({ currency: 'TND', amount: 12_345 }),
+        aPayment({ kind: 'writeOff' }),
+      ],
+    });
+
+    return getDataLines(await exportText(books, { kind: 'payments', decimalSeparator: ',' }));
+  }
+
+  test('a receipt has its amounts and its converted net', async () => {
+    expect((await exportPayments())[0]).toBe(
+      '2027-01-04;Ateliê Ipê;Booking API;;Partial;A-1;EUR;119,00;19,00;20,00;80,00;USD;100,00;1,25;2027-01-02;',
+    );
   });
 
-  expect(getDataLines(await exportText(books, { kind: 'payments', decimalSeparator: ',' }))).toEqual([
-    '2027-01-04;Ateliê Ipê;Booking API;;Partial;A-1;EUR;119,00;19,00;20,00;80,00;USD;100,00;1,25;2027-01-02;',
-    "2027-01-04;Ateliê Ipê;Booking API;;Refund;A-1;EUR;-11,90;-1,90;-2,00;-8,00;USD;-10,00;1,25;2027-01-02;'-10%",
-    '2027-01-07;Ateliê Ipê;Booking API;;Tip;;USD;5,00;0,00;0,00;5,00;USD;5,00;1;;',
-    '2027-01-07;Ateliê Ipê;Booking API;;Partial;;TND;12,345;0,000;0,000;12,345;USD;;Rate missing;;',
-  ]);
+  test('a refund has negative amounts', async () => {
+    expect((await exportPayments())[1]).toBe(
+      "2027-01-04;Ateliê Ipê;Booking API;;Refund;A-1;EUR;-11,90;-1,90;-2,00;-8,00;USD;-10,00;1,25;2027-01-02;'-10%",
+    );
+  });
+
+  test('a payment in the reporting currency has the rate 1', async () => {
+    expect((await exportPayments())[2]).toBe(
+      '2027-01-07;Ateliê Ipê;Booking API;;Tip;;USD;5,00;0,00;0,00;5,00;USD;5,00;1;;',
+    );
+  });
+
+  test('a payment without a rate has no converted net', async () => {
+    expect((await exportPayments())[3]).toBe(
+      '2027-01-07;Ateliê Ipê;Booking API;;Partial;;TND;12,345;0,000;0,000;12,345;USD;;Rate missing;;',
+    );
+  });
+
+  test('a write-off has no row', async () => {
+    expect(await exportPayments()).toHaveLength(4);
+  });
 });
 
-test('each issued or void invoice in the range has a row with its balance', async () => {
-  const books = await booksWith({
-    ...parentRecords,
-    invoices: [
-      anInvoice({ number: 'A-0', issueDate: '2026-12-31' }),
-      anInvoice({ id: 'invoice', number: 'A-1', total: 11_900 }),
-      anInvoice({ number: 'A-2', status: 'void' }),
-      anInvoice({ status: 'draft' }),
-    ],
-    payments: [aPayment({ id: 'part', amount: 5000 })],
-    allocations: [
-      { id: 'share', projectId: 'project', paymentId: 'part', invoiceId: 'invoice', amount: 5000 },
-    ],
+describe('invoices', () => {
+  async function exportInvoices() {
+    const books = await booksWith({
+      ...parentRecords,
+      invoices: [
+        anInvoice({ number: 'A-0', issueDate: '2026-12-31' }),
+        anInvoice({ id: 'invoice', number: 'A-1', total: 11_900 }),
+        anInvoice({ number: 'A-2', status: 'void' }),
+        anInvoice({ status: 'draft' }),
+      ],
+      payments: [aPayment({ id: 'part', amount: 5000 })],
+      allocations: [
+        { id: 'share', projectId: 'project', paymentId: 'part', invoiceId: 'invoice', amount: 5000 },
+      ],
+    });
+
+    return getDataLines(
+      await exportText(books, { kind: 'invoices', range: { ...ALL_TIME, first: '2027-01-01' } }),
+    );
+  }
+
+  test('an issued invoice has its balance', async () => {
+    expect((await exportInvoices())[0]).toBe(
+      'A-1,2027-01-07,2027-01-21,Ateliê Ipê,Booking API,Part paid,USD,100.00,19.00,119.00,50.00,0.00,69.00',
+    );
   });
 
-  expect(
-    getDataLines(await exportText(books, { kind: 'invoices', range: { ...ALL_TIME, first: '2027-01-01' } })),
-  ).toEqual([
-    'A-1,2027-01-07,2027-01-21,Ateliê Ipê,Booking API,Part paid,USD,100.00,19.00,119.00,50.00,0.00,69.00',
-    'A-2,2027-01-07,2027-01-21,Ateliê Ipê,Booking API,Void,USD,,,,,,',
-  ]);
+  test('a void invoice has no amounts', async () => {
+    expect((await exportInvoices())[1]).toBe(
+      'A-2,2027-01-07,2027-01-21,Ateliê Ipê,Booking API,Void,USD,,,,,,',
+    );
+  });
+
+  test('only the invoices issued within the range have rows', async () => {
+    expect(await exportInvoices()).toHaveLength(2);
+  });
 });
 
 describe('export followed by import', () => {

@@ -10,7 +10,7 @@ import { readSettledDates } from './settledDates';
 import { undoImport } from './undoImport';
 
 const readFigures = async (books: Books) => (await readBilledProjects(books, '2027-01-07'))[0].figures;
-const history = buildTimesheet(
+const historyFile = buildTimesheet(
   '2026-03-02,Harbor Labs,Booking API,,5',
   '2026-11-30,Harbor Labs,Booking API,,5',
 );
@@ -175,7 +175,7 @@ describe.each([
 ])(
   'settledThrough on an existing project with $scenario',
   ({ terms, entries = [], payments, expectedDate }) => {
-    const importHistory = (books: Books) => importText(books, history, { settledThrough: '2026-12-31' });
+    const importHistory = (books: Books) => importText(books, historyFile, { settledThrough: '2026-12-31' });
     let books: Books;
     beforeEach(async () => {
       books = await booksWith({ clients: [aClient()], projects: [aProject(terms)], entries, payments });
@@ -206,7 +206,7 @@ test('a second import does not reclassify a deposit that was received after the 
     projects: [project],
     payments: [createPayment('2026-11-02')],
   });
-  await importText(books, history, { settledThrough: '2026-11-30' });
+  await importText(books, historyFile, { settledThrough: '2026-11-30' });
 
   expect(await readFigures(books)).toMatchObject({ paid: 4000 });
 });
@@ -237,7 +237,7 @@ test.each([
   const books = await booksWith({ clients: [aClient()], projects: [aProject()] });
   const before = await everythingIn(books);
 
-  await expect(importText(books, history, { settledThrough: '2026-12-31', ...options })).rejects.toThrow(
+  await expect(importText(books, historyFile, { settledThrough: '2026-12-31', ...options })).rejects.toThrow(
     'Disk full',
   );
 

@@ -66,9 +66,9 @@ describe('an import of two entries on separate clients', () => {
 });
 
 describe.each([
-  { order: 'oldest first', first: 0, second: 1, remainingDate: '2026-06-30' },
-  { order: 'newest first', first: 1, second: 0, remainingDate: '2026-03-31' },
-])('two imports into one project, undone $order', ({ first, second, remainingDate }) => {
+  { order: 'oldest first', firstIndex: 0, secondIndex: 1, remainingDate: '2026-06-30' },
+  { order: 'newest first', firstIndex: 1, secondIndex: 0, remainingDate: '2026-03-31' },
+])('two imports into one project, undone $order', ({ firstIndex, secondIndex, remainingDate }) => {
   async function importTwice(books: Books) {
     const march = await importText(books, buildTimesheet('2026-03-02,Fern Press,Atlas,Maps,1'), {
       settledThrough: '2026-03-31',
@@ -83,7 +83,7 @@ describe.each([
     const books = await booksWith();
     const importIds = await importTwice(books);
 
-    await undoImport(books, importIds[first]);
+    await undoImport(books, importIds[firstIndex]);
 
     expect(await books.list('projects')).toMatchObject([{ settledThrough: remainingDate }]);
   });
@@ -93,8 +93,8 @@ describe.each([
     const before = await everythingIn(books);
     const importIds = await importTwice(books);
 
-    await undoImport(books, importIds[first]);
-    await undoImport(books, importIds[second]);
+    await undoImport(books, importIds[firstIndex]);
+    await undoImport(books, importIds[secondIndex]);
 
     expect(await everythingIn(books)).toEqual(before);
   });

@@ -153,13 +153,11 @@ test('the business name typed on the first invoice is saved to the settings', as
   expect((await readSettings(books)).business.name).toBe('Juniper Studio');
 });
 
-test('the time layout and taxes become the client’s defaults', async () => {
+test.each([
+  { option: 'time layout', choices: { grouping: 'day', rounding: 'up15' } as const },
+  { option: 'tax list', choices: { taxes: [{ name: 'VAT', percent: '19' }] } },
+])('the $option of an invoice becomes the client’s default', async ({ choices }) => {
   const { issue, order } = await open();
-  const choices = {
-    grouping: 'day' as const,
-    rounding: 'up15' as const,
-    taxes: [{ name: 'VAT', percent: '19' }],
-  };
   await issue({ ...aLine, ...choices });
 
   expect((await order()).request).toMatchObject(choices);

@@ -68,10 +68,12 @@ test.each([
 });
 
 describe('date order', () => {
-  test('an ambiguous file yields no entries and reports its first ambiguous date', async () => {
+  test('an ambiguous file yields no entries', async () => {
+    expect(await parseText(ambiguousFile)).toMatchObject({ isComplete: false, entries: [] });
+  });
+
+  test('an ambiguous file reports its first ambiguous date', async () => {
     expect(await parseText(ambiguousFile)).toMatchObject({
-      isComplete: false,
-      entries: [],
       ambiguities: { dateOrder: { line: 2, value: '05/11/26' } },
     });
   });
