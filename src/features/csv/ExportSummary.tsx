@@ -4,7 +4,7 @@ import { exactDuration } from '../../domain/time/durations';
 import { t } from '../../i18n/text';
 import { Card } from '../../ui/Card';
 import { useDevice } from '../../ui/Device';
-import { Headline } from '../../ui/figures';
+import { Figure, Headline } from '../../ui/figures';
 import { Notice } from '../../ui/notices';
 import { Text } from '../../ui/Text';
 import { useCountParams } from './useCountParams';
@@ -26,9 +26,9 @@ export function ExportSummary({ totals }: { totals: ExportTotals }): ReactNode {
       )}
       {totals.kind === 'invoices' &&
         totals.invoiced.map(({ amount, currency }) => (
-          <Headline
+          <Figure
+            strong
             key={currency}
-            minor={totals.invoiced.length > 1}
             label={t('csv.export.invoiced', { currency })}
             value={format.money(amount, currency)}
           />
