@@ -11,7 +11,7 @@ import { startTimer } from '../src/data/time/timers';
 import type { DeviceLocale } from '../src/services/locale';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../docs/screenshots');
-const NOW = Date.parse('2026-03-19T15:40Z');
+const NOW = Date.parse('2026-03-18T15:40Z');
 const LOCALE: DeviceLocale = {
   tag: 'en-IE',
   country: 'IE',
