@@ -51,7 +51,9 @@ test('an ordinary invoice, with logo, addresses, tax, note and code, fits one pa
     taxes: [{ name: 'VAT', percent: '25', amount: 2760 }],
     note: 'Thank you.',
   };
-  const pages = await pdfPages(await printInvoice(anInvoice({ logoId: 'logo', total: 13_800 }, document)));
+  const pages = await pdfPages(
+    await printInvoice(anInvoice({ logoId: 'logo', preTax: 11_040, total: 13_800 }, document)),
+  );
   expect(pages).toEqual([
     expect.stringContaining('Subtotal $110.40 VAT 25% $27.60 Total $138.00 Amount due $138.00'),
   ]);

@@ -25,11 +25,24 @@ function billingDateAfter(date: PlainDate, day: number): PlainDate {
 }
 
 /** A first period of a single day joins the next. */
-export function nextPeriodStart(schedule: Schedule, startsOn: PlainDate): PlainDate {
+function nextPeriodStart(schedule: Schedule, startsOn: PlainDate): PlainDate {
   return billingDateAfter(
     startsOn === schedule.startDate ? addDays(startsOn, 1) : startsOn,
     billingDayOf(schedule),
   );
+}
+
+/** The start dates of the first `count` periods after `settledThrough`. */
+export function getFirstBillingDates(
+  schedule: Schedule,
+  settledThrough: PlainDate | null,
+  count: number,
+): PlainDate[] {
+  const dates: PlainDate[] = [];
+  for (let date = schedule.startDate; dates.length < count; date = nextPeriodStart(schedule, date)) {
+    if (!isSettledElsewhere(date, settledThrough)) dates.push(date);
+  }
+  return dates;
 }
 
 function isActiveOn({ statusChanges }: Project, date: PlainDate): boolean {

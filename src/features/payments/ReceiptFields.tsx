@@ -39,6 +39,13 @@ export function ReceiptFields({ form, ...context }: PaymentFieldsProps): ReactNo
     stored ? 'stored' : 'project',
   );
 
+  // A typed "You receive" applies only to the amount that it was typed for.
+  const [previousAmount, setPreviousAmount] = useState(amount);
+  if (amount !== previousAmount) {
+    setPreviousAmount(amount);
+    if (commissionFrom === 'user') setCommissionFrom('project');
+  }
+
   const usual = calculateDefaultParts(detailsOf(values), stored?.id ?? '', project, ledger);
   const suggested =
     stored && commissionFrom === 'stored'

@@ -149,3 +149,13 @@ test('the form opens without an error when nothing is owed', async () => {
 
   expect(screen.queryByText('Fill this in to save.')).toBeNull();
 });
+
+test('correcting the amount recalculates a typed "You receive"', async () => {
+  await open();
+  await tap('Add payment');
+  await type('Client paid', '100');
+  await type('You receive', '78');
+  await type('Client paid', '500');
+
+  expect(screen.getByLabelText('You receive')).toHaveDisplayValue('450.00');
+});

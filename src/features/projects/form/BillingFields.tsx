@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { billingDayOf, nextPeriodStart } from '../../../domain/billing/retainer';
+import { billingDayOf, getFirstBillingDates } from '../../../domain/billing/retainer';
 import { lockedTerms } from '../../../domain/projects/terms';
 import { billingModels, type Project } from '../../../domain/records/project';
 import { dateAt } from '../../../domain/time/calendar';
@@ -51,7 +51,6 @@ export function BillingFields({ form, start }: ProjectFieldsProps): ReactNode {
   const lock = (term: (typeof locked)[number], hint: string) =>
     locked.includes(term) && { disabled: true, hint };
   const schedule = { startDate: values.startDate, billingDay: values.billingDay };
-  const second = nextPeriodStart(schedule, schedule.startDate);
   const earlierCharges = chargeHistory(project, device);
 
   return (
@@ -128,7 +127,7 @@ export function BillingFields({ form, start }: ProjectFieldsProps): ReactNode {
           <Text kind="caption" tone="quiet">
             {t('projects.form.billingDates', {
               dates: dotted(
-                ...[schedule.startDate, second, nextPeriodStart(schedule, second)].map((date) =>
+                ...getFirstBillingDates(schedule, start.project.settledThrough, 3).map((date) =>
                   format.date(date),
                 ),
               ),
