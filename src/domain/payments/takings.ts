@@ -1,7 +1,7 @@
 import { sumOf } from '../collections';
 import { scale, type Minor } from '../money/exact';
 import { calculateIncome } from '../money/income';
-import { getAmountDue, owedOn, purposeOf, receivedFor, type Ledger, type Receivable } from './ledger';
+import { getAmountDue, purposeOf, receivedFor, type Ledger, type Receivable } from './ledger';
 
 /** What a project has brought in, in its own currency. */
 export interface Takings {
@@ -41,9 +41,9 @@ export function preTaxDue({ preTax, total }: Pick<Receivable, 'preTax' | 'total'
   return due === 0 ? 0 : due - (total - preTax) + scale(total - preTax, total - due, total);
 }
 
-/** What it would take to close the project: all that is due on invoices, tax included, and the rest of what is owed. */
-export function remainderOf(ledger: Ledger): Minor {
+/** What it would take to close the project: all that is due on invoices, tax included, and the rest of `outstanding`. */
+export function getRemainingAmount(ledger: Ledger, outstanding: Minor): Minor {
   const due = sumOf(ledger.invoices, (invoice) => getAmountDue(ledger, invoice));
   const duePreTax = sumOf(ledger.invoices, (invoice) => preTaxDue(invoice, getAmountDue(ledger, invoice)));
-  return due + Math.max(0, owedOn(ledger) - duePreTax);
+  return due + Math.max(0, outstanding - duePreTax);
 }

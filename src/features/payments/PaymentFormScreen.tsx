@@ -1,14 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { readBilledProject } from '../../data/billing/billedProjects';
-import { readLedgerOf } from '../../data/billing/ledgers';
+import { readPaymentContext, type PaymentContext } from '../../data/billing/paymentContext';
 import { deletePayment, savePayment } from '../../data/billing/payments';
-import { readSettings } from '../../data/settings';
-import type { Reader } from '../../data/store/reader';
 import { useBooks, useFirst } from '../../data/useLive';
 import { getAmountDue } from '../../domain/payments/ledger';
 import { withoutPayment } from '../../domain/payments/ledgerChanges';
 import { canPayInvoice, isReceipt, paymentKinds, type Payment } from '../../domain/records/payment';
-import type { PlainDate } from '../../domain/time/calendar';
 import { t } from '../../i18n/text';
 import { Button } from '../../ui/Button';
 import { useDevice } from '../../ui/Device';
@@ -22,44 +18,25 @@ import { useAppNavigation, type RouteProps, type Routes } from '../navigation';
 import {
   detailsOf,
   getInitialValues,
-  likelyKind,
+  suggestKind,
   refundedOf,
-  type PaymentContext,
   type PaymentFieldsProps,
 } from './paymentValues';
 import { ReceiptFields } from './ReceiptFields';
 import { RefundFields, WriteOffField } from './reversalFields';
 
-async function readContext(
-  reader: Reader,
-  { projectId, paymentId }: Routes['PaymentForm'],
-  today: PlainDate,
-): Promise<PaymentContext> {
-  const [billed, { reportingCurrency }] = await Promise.all([
-    readBilledProject(reader, projectId, today),
-    readSettings(reader),
-  ]);
-  const ledger = await readLedgerOf(reader, billed);
-  return {
-    project: billed.project,
-    ledger,
-    reportingCurrency,
-    stored: ledger.payments.find(({ id }) => id === paymentId),
-  };
-}
-
 export function PaymentFormScreen({ route: { params } }: RouteProps<'PaymentForm'>): ReactNode {
-  const context = useFirst(readContext, params, useDevice().today);
+  const context = useFirst(readPaymentContext, params, useDevice().today);
   return context && <PaymentForm context={context} params={params} />;
 }
 
 /** A stored receipt stays a receipt, a refund needs a receipt, and `importedWork` needs an import. */
-function getSelectableKinds({ stored, ledger }: PaymentContext): Payment['kind'][] {
+function getSelectableKinds({ stored, ledger, hasReceipts }: PaymentContext): Payment['kind'][] {
   if (stored && !isReceipt(stored.kind)) return [stored.kind];
   return paymentKinds.filter((kind) => {
     if (kind === 'importedWork') return ledger.settledThrough !== null || stored?.kind === kind;
     if (stored) return isReceipt(kind);
-    return kind !== 'refund' || ledger.payments.some((payment) => isReceipt(payment.kind));
+    return kind !== 'refund' || hasReceipts;
   });
 }
 
@@ -79,7 +56,7 @@ function PaymentForm({
   const values = useValues(form);
   const { kind, currency, rateCurrency } = values;
   const [isKindChosen, setKindChosen] = useState(Boolean(stored) || !isReceipt(kind));
-  useSuggestion(form, 'kind', isKindChosen ? undefined : likelyKind(context, values));
+  useSuggestion(form, 'kind', isKindChosen ? undefined : suggestKind(context, values));
   const refunded = stored ? refundedOf(context, stored.id) : 0;
   const Amounts = kind === 'refund' ? RefundFields : kind === 'writeOff' ? WriteOffField : ReceiptFields;
 

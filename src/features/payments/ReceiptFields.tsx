@@ -24,7 +24,7 @@ export function ReceiptFields({ form, ...context }: PaymentFieldsProps): ReactNo
   const isForeignCurrency = currency !== project.currency;
 
   // Until the user types an amount, it is the amount due, converted to the chosen currency.
-  const expectedAmount = stored || !canPayInvoice(values.kind) ? 0 : getExpectedAmount(ledger, invoiceId);
+  const expectedAmount = stored || !canPayInvoice(values.kind) ? 0 : getExpectedAmount(context, invoiceId);
   const [isAmountEdited, setAmountEdited] = useState(Boolean(stored) || form.getFieldState('amount').isDirty);
   const conversion = useLive(
     readConversion,

@@ -1,11 +1,11 @@
+import type { PaymentContext } from '../../data/billing/paymentContext';
 import { sumOf } from '../../domain/collections';
 import type { Minor } from '../../domain/money/exact';
 import { getAmountDue, getRefunds, type Ledger } from '../../domain/payments/ledger';
 import { invoicePaidBy } from '../../domain/payments/ledgerChanges';
 import type { PaymentDetails } from '../../domain/payments/paymentDetails';
-import { remainderOf } from '../../domain/payments/takings';
+import { getRemainingAmount } from '../../domain/payments/takings';
 import type { Payment } from '../../domain/records/payment';
-import type { Project } from '../../domain/records/project';
 import type { PlainDate } from '../../domain/time/calendar';
 import type { EditForm } from '../../ui/form/useEditForm';
 import type { Routes } from '../navigation';
@@ -21,13 +21,6 @@ export interface PaymentValues extends Pick<
   rateCurrency: string;
 }
 
-export interface PaymentContext {
-  project: Project;
-  ledger: Ledger;
-  reportingCurrency: string;
-  stored: Payment | undefined;
-}
-
 export interface PaymentFieldsProps extends PaymentContext {
   form: EditForm<PaymentValues>;
 }
@@ -38,9 +31,9 @@ export function refundedOf({ ledger, stored }: PaymentContext, paymentId: string
 }
 
 /** The amount due on the invoice or, with a null `invoiceId`, on the whole project, in the project's currency. */
-export function getExpectedAmount(ledger: Ledger, invoiceId: string | null): Minor {
+export function getExpectedAmount({ ledger, figures }: PaymentContext, invoiceId: string | null): Minor {
   const invoice = ledger.invoices.find(({ id }) => id === invoiceId);
-  return invoice ? getAmountDue(ledger, invoice) : remainderOf(ledger);
+  return invoice ? getAmountDue(ledger, invoice) : getRemainingAmount(ledger, figures.outstanding);
 }
 
 /** A new payment starts as the full amount of the oldest unpaid invoice, or else of all that is owed. */
@@ -62,7 +55,7 @@ export function getInitialValues(
   }
   const invoice = ledger.invoices.find(({ id }) => id === params.invoiceId) ?? oldestUnpaid(ledger);
   const refunded = ledger.payments.find(({ id }) => id === params.refundOf);
-  const expectedAmount = getExpectedAmount(ledger, invoice?.id ?? null);
+  const expectedAmount = getExpectedAmount(context, invoice?.id ?? null);
   return {
     kind: refunded ? 'refund' : params.writeOff ? 'writeOff' : 'partial',
     amount: (refunded ? refunded.amount - refundedOf(context, refunded.id) : expectedAmount) || null,
@@ -92,10 +85,14 @@ export function detailsOf({ amount, receive, ...values }: PaymentValues): Paymen
 }
 
 /** The type of a new payment, until the user picks one. */
-export function likelyKind({ project, ledger }: PaymentContext, values: PaymentValues): Payment['kind'] {
+export function suggestKind(
+  { project, ledger, figures }: PaymentContext,
+  values: PaymentValues,
+): Payment['kind'] {
   const settles = values.currency === project.currency ? values.amount : values.settles;
-  if (settles !== null && settles >= remainderOf(ledger) && ledger.earned > 0) return 'final';
-  return ledger.payments.length === 0 && (project.billingModel === 'fixed' || ledger.earned === 0)
+  if (settles !== null && settles >= getRemainingAmount(ledger, figures.outstanding) && figures.billed > 0)
+    return 'final';
+  return ledger.payments.length === 0 && (project.billingModel === 'fixed' || figures.billed === 0)
     ? 'deposit'
     : 'partial';
 }

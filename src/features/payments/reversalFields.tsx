@@ -1,25 +1,29 @@
 import { useState, type ReactNode } from 'react';
-import { getAmountDue, owedOn } from '../../domain/payments/ledger';
+import { readRefundablePayments, type RefundablePayment } from '../../data/billing/paymentContext';
+import { useFirst } from '../../data/useLive';
+import { getAmountDue } from '../../domain/payments/ledger';
 import { withoutPayment } from '../../domain/payments/ledgerChanges';
-import { isReceipt } from '../../domain/records/payment';
 import { t } from '../../i18n/text';
 import { useDevice } from '../../ui/Device';
 import { AmountField } from '../../ui/form/numberFields';
 import { PickerField } from '../../ui/form/pickedFields';
 import { useSuggestion, useValues } from '../../ui/form/useEditForm';
 import { dotted } from '../../ui/Row';
-import { refundedOf, type PaymentFieldsProps } from './paymentValues';
+import type { PaymentFieldsProps } from './paymentValues';
 
-export function RefundFields({ form, ...context }: PaymentFieldsProps): ReactNode {
+export function RefundFields({ form, project, stored }: PaymentFieldsProps): ReactNode {
+  const refundable = useFirst(readRefundablePayments, project.id, stored?.id);
+  return refundable && <LoadedRefundFields form={form} refundable={refundable} />;
+}
+
+function LoadedRefundFields({
+  form,
+  refundable,
+}: Pick<PaymentFieldsProps, 'form'> & { refundable: RefundablePayment[] }): ReactNode {
   const { format } = useDevice();
   const { refundOf, currency } = useValues(form);
-  const refundable = context.ledger.payments
-    .filter(({ kind }) => isReceipt(kind))
-    .map((payment) => ({ ...payment, left: payment.amount - refundedOf(context, payment.id) }))
-    .filter(({ left }) => left > 0)
-    .reverse();
   const original = refundable.find(({ id }) => id === refundOf) ?? refundable[0];
-  const left = original?.left ?? 0;
+  const maxAmount = original?.refundableAmount ?? 0;
   useSuggestion(form, 'refundOf', original?.id);
   useSuggestion(form, 'currency', original?.currency);
 
@@ -48,8 +52,8 @@ export function RefundFields({ form, ...context }: PaymentFieldsProps): ReactNod
         required
         aboveZero
         check={(amount) =>
-          (amount ?? 0) > left
-            ? t('payments.form.refundTooLarge', { amount: format.money(left, currency) })
+          (amount ?? 0) > maxAmount
+            ? t('payments.form.refundTooLarge', { amount: format.money(maxAmount, currency) })
             : undefined
         }
       />
@@ -57,12 +61,13 @@ export function RefundFields({ form, ...context }: PaymentFieldsProps): ReactNod
   );
 }
 
-export function WriteOffField({ form, project, ledger, stored }: PaymentFieldsProps): ReactNode {
+export function WriteOffField({ form, project, figures, ledger, stored }: PaymentFieldsProps): ReactNode {
   const { format } = useDevice();
   const { invoiceId, currency } = useValues(form);
   const open = stored ? withoutPayment(ledger, stored.id) : ledger;
   const invoice = open.invoices.find(({ id }) => id === invoiceId);
-  const maxAmount = Math.max(invoice ? getAmountDue(open, invoice) : owedOn(open), stored?.amount ?? 0);
+  const outstanding = figures.billed + (stored?.credit ?? 0) - figures.paid;
+  const maxAmount = Math.max(invoice ? getAmountDue(open, invoice) : outstanding, stored?.amount ?? 0);
   useSuggestion(form, 'currency', project.currency);
   // A prefilled amount may have been converted to another currency, so it is replaced. A typed amount is kept.
   const [isAmountEdited, setAmountEdited] = useState(Boolean(stored) || form.getFieldState('amount').isDirty);

@@ -5,8 +5,6 @@ import { deleteInvoice } from '../../../data/invoices/withdrawing';
 import type { Reader } from '../../../data/store/reader';
 import { useBooks, useFirst } from '../../../data/useLive';
 import { composeInvoice, MAX_INVOICE_LINES, type InvoiceProblem } from '../../../domain/invoicing/compose';
-import { balanceOn } from '../../../domain/payments/ledger';
-import { withInvoice } from '../../../domain/payments/ledgerChanges';
 import type { Invoice } from '../../../domain/records/invoice';
 import { dateAt, type PlainDate } from '../../../domain/time/calendar';
 import { lineWording } from '../../../i18n/lineWording';
@@ -28,6 +26,7 @@ import { LayoutOptions } from './LayoutOptions';
 import { OverageNotices } from './OverageNotices';
 import { PreviewSheet } from './PreviewSheet';
 import { Sums } from './Sums';
+import { useLedgerPreview } from './useLedgerPreview';
 import { Work } from './Work';
 
 type Start = [source: BuilderProps['source'], draft: Invoice | null];
@@ -69,8 +68,7 @@ function InvoiceBuilder({ start: [source, draft] }: { start: Start }): ReactNode
   const wording = lineWording(format);
   const composition = composeInvoice(source, request, wording);
   const invoice = { ...composition.invoice, id: '', createdAt: 0 };
-  const ledgerAfter = withInvoice(ledger, invoice, composition.useReceived);
-  const balance = balanceOn(ledgerAfter, invoice);
+  const { ledgerAfter, balance } = useLedgerPreview(ledger, composition);
   const order = (): InvoiceOrder => ({
     projectId: project.id,
     draftId: draft?.id,
