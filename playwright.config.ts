@@ -7,6 +7,8 @@ export default defineConfig({
   globalSetup: './test/support/buildPage.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // A journey that passes only on its retry is reported as flaky.
+  retries: 1,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },

@@ -6,6 +6,7 @@ import type { Books } from '../../src/data/store/books';
 import { booksWith, type Records } from './books';
 import { BUILT_PAGE } from './buildPage';
 import { at } from './records';
+import { RequestTracker } from './requestTracker';
 
 type Name = string | RegExp;
 
@@ -23,12 +24,14 @@ interface Start {
 export class AppInBrowser {
   server?: RunningServer;
   private builtPage?: string;
+  private readonly requestTracker: RequestTracker;
 
   constructor(
     readonly page: Page,
     readonly dataDir: string,
   ) {
     mkdirSync(dataDir, { recursive: true });
+    this.requestTracker = new RequestTracker(page);
   }
 
   /** A second connection to the app's database file. */
@@ -73,8 +76,12 @@ export class AppInBrowser {
   }
 
   /** Sheets and dialogs come last in the page, so the last match is the one in front. */
-  tap(name: Name) {
-    return this.button(name).last().click();
+  async tap(name: Name) {
+    const button = this.button(name).last();
+    await button.waitFor();
+    // Content that is still loading could move the button between the press and the release.
+    await this.requestTracker.waitUntilIdle();
+    await button.click();
   }
 
   tab(name: string) {
