@@ -1,7 +1,7 @@
 import type { Records } from '../../../test/support/books';
 import { booksWithRates, insightsOf, twoPlatforms } from '../../../test/support/insights';
+import { collectPlanSteps } from '../../../test/support/queryPlans';
 import { aClient, anEntry, aPayment, aProject, at } from '../../../test/support/records';
-import { Reader } from '../store/reader';
 import { readConvertedPayments } from './convertedPayments';
 
 const JANUARY = { first: '2027-01-01', last: '2027-01-31' };
@@ -154,15 +154,9 @@ describe('hours', () => {
   });
 });
 
-test('a period is read without walking every entry, payment or reference rate', async () => {
+test('a period is read without a full scan of entries, payments or reference rates', async () => {
   const books = await booksWithRates(twoPlatforms);
-  const steps: string[] = [];
-  const explaining = new Reader(async (sql, args) => {
-    const plan = await books.rows<{ detail: string }>(`explain query plan ${sql}`, args);
-    steps.push(...plan.map(({ detail }) => detail));
-    return books.rows(sql, args);
-  });
-  await insightsOf(explaining, JANUARY);
+  const steps = await collectPlanSteps(books, (reader) => insightsOf(reader, JANUARY));
   const scans = steps.filter((step) => /^SCAN (entries|payments|referenceRates)/.test(step));
   expect(new Set(scans)).toEqual(new Set(['SCAN entries USING INDEX entries_running']));
 });

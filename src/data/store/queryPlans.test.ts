@@ -1,4 +1,5 @@
 import { booksWith } from '../../../test/support/books';
+import { collectPlanSteps } from '../../../test/support/queryPlans';
 import { aClient, aProject, at } from '../../../test/support/records';
 import { readPartialLedger } from '../billing/ledgers';
 import { readInvoiceSource } from '../invoices/source';
@@ -11,7 +12,7 @@ import { readEntryStart } from '../time/entryStart';
 import { readGlance } from '../time/glance';
 import { readProjectEntries } from '../time/listedEntries';
 import { readTimerOf } from '../time/timers';
-import { Reader } from './reader';
+import type { Reader } from './reader';
 
 const TODAY = '2027-01-07';
 const NOW = at('2027-01-07T15:00');
@@ -23,13 +24,7 @@ type Read = (reader: Reader) => Promise<unknown>;
 
 async function findFullScans(read: Read) {
   const books = await booksWith({ clients: [aClient()], projects: [aProject()] });
-  const planSteps: string[] = [];
-  const explainingReader = new Reader(async (sql, args) => {
-    const plan = await books.rows<{ detail: string }>(`explain query plan ${sql}`, args);
-    planSteps.push(...plan.map(({ detail }) => detail));
-    return books.rows(sql, args);
-  });
-  await read(explainingReader);
+  const planSteps = await collectPlanSteps(books, read);
   return planSteps.filter((step) => FULL_SCAN_PATTERN.test(step));
 }
 
